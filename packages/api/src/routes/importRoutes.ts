@@ -1,0 +1,3 @@
+import { defineRoutes } from './routeSpec';
+
+export const importRoutes = defineRoutes({});
