@@ -35,24 +35,22 @@ export function settle(terms: ItemTerms, entries: readonly ApprovedEntry[]): Set
   return { approvedValue, executedAmount: executedAt(terms, approvedValue), shares };
 }
 
-export interface Correction {
-  entryId: string;
-  value: number;
-  amount: number;
-}
-
 /**
  * The ledger rows that lead from one settlement to another, after a reversal or a new price.
  * Each names an entry, so what every capturer is owed stays right as well as the total.
  */
-export function corrections(before: Settlement, after: Settlement): Correction[] {
-  return [...before.shares]
-    .map(([entryId, old]) => {
-      const share = after.shares.get(entryId);
+export function corrections<Entry extends ApprovedEntry>(
+  entries: readonly Entry[],
+  before: Settlement,
+  after: Settlement,
+): { entry: Entry; value: number; amount: number }[] {
+  return entries
+    .map((entry) => {
+      const [old, share] = [before.shares.get(entry.id), after.shares.get(entry.id)];
       return {
-        entryId,
-        value: subtractExact(share?.value ?? 0, old.value),
-        amount: (share?.amount ?? 0) - old.amount,
+        entry,
+        value: subtractExact(share?.value ?? 0, old?.value ?? 0),
+        amount: (share?.amount ?? 0) - (old?.amount ?? 0),
       };
     })
     .filter(({ value, amount }) => value !== 0 || amount !== 0);

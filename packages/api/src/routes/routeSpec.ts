@@ -2,11 +2,15 @@ import type { ProjectAction } from '@progress/domain';
 import type { z } from 'zod';
 
 /**
- * Who may call a route. `project` finds the project by `projectId` in the path, the query or the body;
+ * Who may call a route. `project` finds the project by `projectId` in the path, or where `namedIn` says;
  * `session` finds it through the stored session that the path names.
  */
 export type RouteAccess =
-  'public' | 'signedIn' | 'admin' | { project: ProjectAction } | { session: ProjectAction };
+  | 'public'
+  | 'signedIn'
+  | 'admin'
+  | { project: ProjectAction; namedIn?: 'query' | 'body' }
+  | { session: ProjectAction };
 
 export interface RouteSpec {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -1,0 +1,5 @@
+import type { Handlers } from './http/handler';
+
+export const handlers = {
+  // One spread a capability.
+} satisfies Partial<Handlers>;

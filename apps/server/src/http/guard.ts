@@ -1,0 +1,85 @@
+import { ApiError, id, type RouteAccess } from '@progress/api';
+import { may, sessionSight, type ProjectAction } from '@progress/domain';
+import type { FastifyRequest } from 'fastify';
+import { hashSecret } from '../accounts/secrets';
+import type { SessionRow } from '../database/tables';
+import { SCOPE_COLUMNS, toScope } from '../projects/projectScope';
+import type { Services } from '../services';
+import type { Caller, ProjectScope } from './handler';
+
+export interface Grant extends Caller {
+  scope?: ProjectScope;
+  session?: SessionRow;
+}
+
+function presentedToken(request: FastifyRequest): string {
+  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw new ApiError('unauthenticated');
+  return token;
+}
+
+/** One query for the token, its user and their standing, since a phone's refresh does little else. */
+async function identify({ db, now }: Services, request: FastifyRequest, projectId: string): Promise<Grant> {
+  const row = await db
+    .selectFrom('token')
+    .innerJoin('user', 'user.id', 'token.userId')
+    .leftJoin('project', (join) => join.on('project.id', '=', projectId))
+    .leftJoin('membership', (join) =>
+      join.onRef('membership.userId', '=', 'user.id').onRef('membership.projectId', '=', 'project.id'),
+    )
+    .select(['user.id', 'user.email', 'user.displayName', 'user.isAdmin', 'token.signInId', ...SCOPE_COLUMNS])
+    .where('token.hash', '=', hashSecret(presentedToken(request)))
+    .where('token.kind', '=', 'access')
+    .where('token.expiresAt', '>', now())
+    .where('user.active', '=', 1)
+    .executeTakeFirst();
+  if (!row) throw new ApiError('unauthenticated');
+  const user = { id: row.id, email: row.email, displayName: row.displayName, isAdmin: row.isAdmin === 1 };
+  return { user, signInId: row.signInId, scope: toScope(row, user.isAdmin) };
+}
+
+/** An id from a part of the request that is not validated yet. A malformed one matches nothing. */
+function idIn(part: unknown, key: string): string | undefined {
+  const value = (part as Record<string, unknown> | null | undefined)?.[key];
+  return value === undefined ? undefined : (id.safeParse(value).data ?? '');
+}
+
+function demand({ scope }: Grant, action: ProjectAction): void {
+  if (!scope) throw new ApiError('not_found');
+  if (!may(scope.access, action)) throw new ApiError('forbidden');
+}
+
+/**
+ * Applies a route's access rule, before the body is read. Where only the body names the project,
+ * the grant comes back with no scope, and the guard runs again once the body is there.
+ */
+export async function guard(
+  services: Services,
+  request: FastifyRequest,
+  rule: Exclude<RouteAccess, 'public'>,
+): Promise<Grant> {
+  if (typeof rule === 'string') {
+    const grant = await identify(services, request, '');
+    if (rule === 'admin' && !grant.user.isAdmin) throw new ApiError('forbidden');
+    return grant;
+  }
+
+  if ('project' in rule) {
+    const projectId = idIn(request[rule.namedIn ?? 'params'], 'projectId');
+    const grant = await identify(services, request, projectId ?? '');
+    if (projectId !== undefined) demand(grant, rule.project);
+    return grant;
+  }
+
+  const session = await services.db
+    .selectFrom('session')
+    .selectAll()
+    .where('id', '=', idIn(request.params, 'sessionId')?.toLowerCase() ?? '')
+    .executeTakeFirst();
+  const grant = await identify(services, request, session?.projectId ?? '');
+  if (!session || !grant.scope || sessionSight(grant.scope.access, grant.user.id, session) === 'none') {
+    throw new ApiError('not_found');
+  }
+  demand(grant, rule.session);
+  return { ...grant, session };
+}

@@ -1,0 +1,9 @@
+/** Work too heavy for the server's own thread. Each is one async function of one plain-data argument. */
+export const JOBS = {
+  // name: async () => (await import('../capability/file')).theFunction,
+} satisfies Record<string, () => Promise<(input: never) => unknown>>;
+
+export type JobName = keyof typeof JOBS;
+type JobFunction<Name extends JobName> = Awaited<ReturnType<(typeof JOBS)[Name]>>;
+export type JobInput<Name extends JobName> = Parameters<JobFunction<Name>>[0];
+export type JobOutput<Name extends JobName> = Awaited<ReturnType<JobFunction<Name>>>;

@@ -1,0 +1,41 @@
+import { ApiError } from '@progress/api';
+import type { Services } from '../services';
+import type { Database, ProjectRow } from '../database/tables';
+
+/** One write to a project. Rows that it changes are stamped with `project.version`. */
+export interface ProjectWrite {
+  trx: Database;
+  project: ProjectRow;
+  /** The server's clock, never earlier than the project's last write, so a closed period stays closed. */
+  at: number;
+}
+
+/** Raising the version first locks the project on both engines, so its writes run one at a time. */
+export function writeProject<Result>(
+  { db, now }: Pick<Services, 'db' | 'now'>,
+  projectId: string,
+  work: (write: ProjectWrite) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    const at = now();
+    const project = await trx
+      .updateTable('project')
+      .set((eb) => ({
+        version: eb('version', '+', 1),
+        updatedAt: eb.case().when('updatedAt', '>', at).then(eb.ref('updatedAt')).else(at).end(),
+      }))
+      .where('id', '=', projectId)
+      .returningAll()
+      .executeTakeFirst();
+    if (!project) throw new ApiError('not_found');
+    return work({ trx, project, at: project.updatedAt });
+  });
+}
+
+/** Several reads that see one state of the database. */
+export function readSnapshot<Result>(
+  db: Database,
+  read: (trx: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().setIsolationLevel('repeatable read').execute(read);
+}

@@ -1,0 +1,9 @@
+import type { StorageSettings } from './database/connect';
+import type { Database } from './database/tables';
+
+/** What every handler may use. The clock is passed in so that tests and sample data can set it. */
+export interface Services {
+  db: Database;
+  storage: StorageSettings;
+  now: () => number;
+}
