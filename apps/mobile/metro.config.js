@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(module.path);
+config.resolver.sourceExts.push('sql');
+// SQLite runs as WebAssembly in the browser build.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

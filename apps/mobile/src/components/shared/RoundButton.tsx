@@ -1,0 +1,43 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { colors, pressedLook, radii, TOUCH_TARGET } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+
+const FILLS = { light: colors.surface, dark: colors.ink, tinted: colors.well, plain: 'transparent' };
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof FILLS;
+  disabled?: boolean;
+}
+
+export function RoundButton({ icon, label, onPress, kind = 'light', disabled }: Props) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        { backgroundColor: FILLS[kind] },
+        pressed && pressedLook,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Icon name={icon} color={kind === 'dark' ? colors.onInk : colors.ink} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+  disabled: { opacity: 0.35 },
+});

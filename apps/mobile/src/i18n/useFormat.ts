@@ -1,0 +1,3 @@
+import { useLanguageStore } from './languageStore';
+
+export const useFormat = () => useLanguageStore((state) => state.formats);

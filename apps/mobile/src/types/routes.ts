@@ -1,0 +1,32 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type RouteParams = {
+  SignIn: undefined;
+  MyProjects: undefined;
+  DownloadProjects: undefined;
+  Settings: undefined;
+  SendProgress: { sessionIds: string[] };
+  SessionDetail: { sessionId: string };
+  ProjectDetail: { projectId: string };
+  /** A null property stands for General works, or for a project that has no properties. */
+  PropertyDetail: { projectId: string; propertyId: string | null };
+  ItemHistory: { projectId: string; itemId: string };
+  PhotoTimeline: { projectId: string; propertyId?: string };
+  LocationCheck: { projectId: string; sessionId?: string; propertyId?: string | null };
+  PropertyPicker: { projectId: string };
+  Capture: { sessionId: string };
+  Camera: { sessionId: string; itemId: string };
+  SessionReview: { sessionId: string };
+  ApplyToLots: { sessionId: string };
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  // This is how React Navigation learns the routes that useNavigation may open.
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RouteParams {}
+  }
+}
