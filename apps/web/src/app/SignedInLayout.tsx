@@ -1,0 +1,30 @@
+import { Container, Stack } from '@mantine/core';
+import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
+import { useSignedInQuery } from '../api/signedIn';
+import { Loaded } from '../components/Loaded';
+import { UserContext } from './context';
+import { TopBar } from './TopBar';
+
+export function SignedInLayout() {
+  const signedIn = useSignedInQuery();
+  const { pathname, search } = useLocation();
+  if (signedIn.data === null) return <Navigate to="/sign-in" replace state={{ from: pathname + search }} />;
+  if (signedIn.data === undefined) {
+    return (
+      <Container component="main" py="xl">
+        <Loaded query={signedIn}>{() => null}</Loaded>
+      </Container>
+    );
+  }
+  return (
+    <UserContext value={signedIn.data}>
+      <Container size={1280} pb={64}>
+        <TopBar />
+        <Stack component="main">
+          <Outlet />
+        </Stack>
+      </Container>
+      <ScrollRestoration />
+    </UserContext>
+  );
+}

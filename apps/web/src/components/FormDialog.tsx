@@ -1,0 +1,84 @@
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import type { FormEvent, ReactNode } from 'react';
+import { useText } from '../i18n';
+import { ErrorAlert } from './ErrorAlert';
+
+interface DialogProps {
+  title: string;
+  onClose: () => void;
+  size?: 'md' | 'lg' | 'xl';
+  children: ReactNode;
+}
+
+/** Mount it to open it. A stray click outside does not throw away what was typed. */
+export function Dialog({ title, onClose, size = 'md', children }: DialogProps) {
+  const t = useText();
+  return (
+    <Modal
+      opened
+      title={title}
+      onClose={onClose}
+      size={size}
+      radius="lg"
+      padding="lg"
+      closeOnClickOutside={false}
+      closeButtonProps={{ 'aria-label': t('common.close'), radius: 'xl' }}
+      styles={{ title: { fontSize: 20, fontWeight: 600, lineHeight: 1.3 } }}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+interface FormProps extends DialogProps {
+  submitLabel: string;
+  onSubmit: (event: FormEvent<HTMLFormElement>) => void;
+  /** The mutation that the button starts. Its error is shown above the buttons. */
+  write: { isPending: boolean; error: unknown };
+  danger?: boolean;
+  disabled?: boolean;
+}
+
+/** A form in a dialog, or with only a sentence inside, a confirmation. */
+export function FormDialog({
+  submitLabel,
+  onSubmit,
+  write,
+  danger,
+  disabled,
+  children,
+  ...dialog
+}: FormProps) {
+  const t = useText();
+  return (
+    <Dialog {...dialog}>
+      <form
+        noValidate
+        onSubmit={(event) => {
+          event.preventDefault();
+          // React carries the event through the portal, to any form around the dialog.
+          event.stopPropagation();
+          onSubmit(event);
+        }}
+      >
+        <Stack>
+          {children}
+          <ErrorAlert error={write.error} />
+          <Group justify="flex-end" gap="xs">
+            <Button variant="default" onClick={dialog.onClose}>
+              {t('common.cancel')}
+            </Button>
+            <Button
+              type="submit"
+              color={danger ? 'red' : undefined}
+              loading={write.isPending}
+              disabled={disabled}
+            >
+              {submitLabel}
+            </Button>
+          </Group>
+        </Stack>
+      </form>
+    </Dialog>
+  );
+}

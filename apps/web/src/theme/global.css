@@ -1,0 +1,46 @@
+body {
+  min-height: 100dvh;
+  background: linear-gradient(#dae5f3, #eaecf8 55%, #ebd8d6) fixed;
+}
+
+h1,
+h2,
+h3,
+p {
+  overflow-wrap: anywhere;
+}
+
+/* A money or quantity cell. */
+.figure.figure {
+  text-align: right;
+  white-space: nowrap;
+}
+
+.pill-link {
+  flex: none;
+  padding: 9px 16px;
+  border-radius: 999px;
+  color: var(--mantine-color-text);
+  font-size: var(--mantine-font-size-sm);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.pill-link:hover {
+  background: rgb(20 20 31 / 7%);
+}
+
+.pill-link[aria-current='page'] {
+  background: var(--mantine-color-black);
+  color: var(--mantine-color-white);
+}
+
+@media print {
+  body {
+    background: none;
+  }
+
+  .no-print {
+    display: none !important;
+  }
+}
