@@ -11,3 +11,7 @@ export * from './schemas/projects';
 export * from './schemas/reports';
 export * from './schemas/sessions';
 export * from './schemas/siteShape';
+export { keepTokensInMemory } from './client/authorizer';
+export * from './client/httpClient';
+export * from './client/progressClient';
+export * from './client/uploadWithAxios';
