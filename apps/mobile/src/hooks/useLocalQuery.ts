@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { Database, Topic } from '@/db/database';
+import { useAccount } from '@/store/accountStore';
+
+interface Answer<Data> {
+  /** Undefined until the first read ends. It keeps its last value while it is read again. */
+  data: Data | undefined;
+  failed: boolean;
+}
+
+const WAITING = { data: undefined, failed: false };
+
+/**
+ * Reads the local database, and again whenever one of `topics` changes:
+ * `useLocalQuery(['projects'], readProject, projectId)`. The arguments must be plain data.
+ */
+export function useLocalQuery<Args extends unknown[], Data>(
+  topics: readonly Topic[],
+  read: (db: Database, ...args: Args) => Promise<Data>,
+  ...args: Args
+): Answer<Data> {
+  const { db } = useAccount();
+  const key = JSON.stringify(args);
+  const [answer, setAnswer] = useState<Answer<Data> & { key: string }>();
+  const readNow = useEffectEvent(() => read(db, ...args));
+  const watch = useEffectEvent((listener: () => void) => db.onChange(topics, listener));
+
+  useEffect(() => {
+    let [active, reading, stale] = [true, false, false];
+    // Changes that arrive during a read cost one more read, however many they are.
+    async function reload() {
+      stale = true;
+      if (reading) return;
+      reading = true;
+      while (stale && active) {
+        stale = false;
+        const next = await readNow().then(
+          (data) => ({ data, failed: false }),
+          () => ({ data: undefined, failed: true }),
+        );
+        if (active) setAnswer({ ...next, key });
+      }
+      reading = false;
+    }
+    const stop = watch(() => void reload());
+    void reload();
+    return () => {
+      active = false;
+      stop();
+    };
+  }, [db, key]);
+
+  return answer?.key === key ? answer : WAITING;
+}

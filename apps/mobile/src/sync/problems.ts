@@ -1,0 +1,38 @@
+import { ApiError, NetworkError } from '@progress/api';
+import type { Problem } from '@/types/problem';
+
+/** A failure that the phone found by itself. */
+export class ProblemError extends Error {
+  constructor(readonly problem: Problem) {
+    super(problem.code);
+  }
+}
+
+export function problemOf(error: unknown): Problem {
+  if (error instanceof ProblemError) return error.problem;
+  if (error instanceof ApiError)
+    return { code: error.code, ...(error.details && { details: error.details }) };
+  if (error instanceof NetworkError) return { code: error.kind };
+  // The client throws nothing else, which leaves the database and the files.
+  return { code: 'phone_storage' };
+}
+
+export const isRefusal = (error: unknown, ...codes: ApiError['code'][]): error is ApiError =>
+  error instanceof ApiError && codes.includes(error.code);
+
+const SHARED_TROUBLES: readonly Problem['code'][] = [
+  'offline',
+  'unreachable',
+  'timeout',
+  'cancelled',
+  'refresh_refused',
+  'too_many_requests',
+  'database_unavailable',
+];
+
+/** Whether the next session or project would only meet the same trouble. */
+export const stopsTheRest = (problem: Problem): boolean => SHARED_TROUBLES.includes(problem.code);
+
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new NetworkError('cancelled');
+}
