@@ -1,5 +1,18 @@
+import { bundleHandlers } from './bundles/bundleHandlers';
+import { photoHandlers } from './photos/photoHandlers';
+import { reviewHandlers } from './reviews/reviewHandlers';
+import { sessionHandlers } from './sessions/sessionHandlers';
+import { peopleHandlers } from './accounts/peopleHandlers';
+import { signInHandlers } from './accounts/signInHandlers';
 import type { Handlers } from './http/handler';
+import { healthHandlers } from './http/healthHandlers';
 
 export const handlers = {
-  // One spread a capability.
+  ...healthHandlers,
+  ...signInHandlers,
+  ...peopleHandlers,
+  ...bundleHandlers,
+  ...photoHandlers,
+  ...sessionHandlers,
+  ...reviewHandlers,
 } satisfies Partial<Handlers>;

@@ -6,4 +6,6 @@ export interface Services {
   db: Database;
   storage: StorageSettings;
   now: () => number;
+  /** The origin that people open, where the operator has stated it. */
+  publicUrl?: string | undefined;
 }

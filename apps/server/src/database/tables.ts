@@ -54,6 +54,13 @@ export interface LinkRow {
   expiresAt: Millis;
 }
 
+/** A wrong password, kept for a short while so that every server process counts it. */
+export interface SignInFailureRow {
+  emailHash: string;
+  address: string;
+  expiresAt: Millis;
+}
+
 export interface ProjectRow extends Versioned, Totals {
   id: string;
   /** Renewed by a restore, after which versions repeat and phones must download again. */
@@ -244,6 +251,7 @@ export interface Tables {
   user: UserRow;
   token: TokenRow;
   link: LinkRow;
+  signInFailure: SignInFailureRow;
   project: ProjectRow;
   earlierFence: EarlierFenceRow;
   membership: MembershipRow;

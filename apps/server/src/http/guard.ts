@@ -1,6 +1,7 @@
 import { ApiError, id, type RouteAccess } from '@progress/api';
 import { may, sessionSight, type ProjectAction } from '@progress/domain';
 import type { FastifyRequest } from 'fastify';
+import { presentedToken } from '../accounts/presentedToken';
 import { hashSecret } from '../accounts/secrets';
 import type { SessionRow } from '../database/tables';
 import { SCOPE_COLUMNS, toScope } from '../projects/projectScope';
@@ -12,14 +13,9 @@ export interface Grant extends Caller {
   session?: SessionRow;
 }
 
-function presentedToken(request: FastifyRequest): string {
-  const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw new ApiError('unauthenticated');
-  return token;
-}
-
 /** One query for the token, its user and their standing, since a phone's refresh does little else. */
 async function identify({ db, now }: Services, request: FastifyRequest, projectId: string): Promise<Grant> {
+  const { kind, secret } = presentedToken(request);
   const row = await db
     .selectFrom('token')
     .innerJoin('user', 'user.id', 'token.userId')
@@ -28,8 +24,8 @@ async function identify({ db, now }: Services, request: FastifyRequest, projectI
       join.onRef('membership.userId', '=', 'user.id').onRef('membership.projectId', '=', 'project.id'),
     )
     .select(['user.id', 'user.email', 'user.displayName', 'user.isAdmin', 'token.signInId', ...SCOPE_COLUMNS])
-    .where('token.hash', '=', hashSecret(presentedToken(request)))
-    .where('token.kind', '=', 'access')
+    .where('token.hash', '=', hashSecret(secret))
+    .where('token.kind', '=', kind)
     .where('token.expiresAt', '>', now())
     .where('user.active', '=', 1)
     .executeTakeFirst();

@@ -23,6 +23,10 @@ create index token_by_user on token ("userId", "signInId");
 create table link (
   hash text primary key, purpose text not null, "userId" text references "user" (id), "expiresAt" bigint not null);
 
+create table "signInFailure" ("emailHash" text not null, address text not null, "expiresAt" bigint not null);
+create index failure_by_email on "signInFailure" ("emailHash");
+create index failure_by_address on "signInFailure" (address);
+
 create table project (
   id text primary key, epoch text not null, version bigint not null, name text not null, type text not null,
   address text not null, currency text not null, "timeZone" text not null, "allowSelfReview" integer not null,

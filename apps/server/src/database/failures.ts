@@ -1,0 +1,22 @@
+const codeOf = (error: Error) => String((error as NodeJS.ErrnoException).code);
+
+/** From the file system, SQLite or PostgreSQL. */
+export function isDiskFull(error: Error): boolean {
+  return ['ENOSPC', 'EDQUOT', 'SQLITE_FULL', 'SQLITE_IOERR_SHMSIZE', '53100'].includes(codeOf(error));
+}
+
+/** Raised where no connection to PostgreSQL could be had. */
+export class DatabaseUnreachable extends Error {}
+
+// PostgreSQL's classes for a lost connection and a shutdown, and a write lock that SQLite never got.
+const UNAVAILABLE_CODE = /^(08...|57P0.|SQLITE_BUSY.*)$/;
+// The driver gives these no code.
+const LOST_CONNECTION = /^Connection terminated|is not queryable$/;
+
+export function isDatabaseUnavailable(error: Error): boolean {
+  return (
+    error instanceof DatabaseUnreachable ||
+    UNAVAILABLE_CODE.test(codeOf(error)) ||
+    LOST_CONNECTION.test(error.message)
+  );
+}

@@ -1,0 +1,47 @@
+import type { FastifyInstance } from 'fastify';
+import type { AddressInfo } from 'node:net';
+import { createApp, type AppSettings } from './app';
+import { servePlatform } from './http/pages';
+import type { Services } from './services';
+
+// Long enough for a photo on a slow link; a phone sends again whatever is cut off.
+const SHUTDOWN_GRACE_MS = 8_000;
+
+export interface ServerSettings extends AppSettings {
+  host: string;
+  port: number;
+}
+
+export function localUrl({ host, port }: Pick<ServerSettings, 'host' | 'port'>): string {
+  const name = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host;
+  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`;
+}
+
+function stopOnSignal(app: FastifyInstance, { db }: Services): void {
+  let stopping = false;
+  const stop = async () => {
+    // A terminal and npm each pass on the same Ctrl-C.
+    if (stopping) return;
+    stopping = true;
+    app.log.info('Stopping');
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    await app.close();
+    await db.destroy();
+    process.exit();
+  };
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void stop());
+}
+
+/** Serves the API and the web platform until the process is told to stop. Resolves to its address. */
+export async function runServer(
+  services: Services,
+  settings: ServerSettings,
+  addRoutes?: (app: FastifyInstance) => unknown,
+): Promise<string> {
+  const app = await createApp(services, settings);
+  await servePlatform(app);
+  await addRoutes?.(app);
+  await app.listen({ host: settings.host, port: settings.port });
+  stopOnSignal(app, services);
+  return localUrl({ host: settings.host, port: (app.server.address() as AddressInfo).port });
+}
