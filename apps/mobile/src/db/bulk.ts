@@ -10,33 +10,28 @@ export const isAmong = (column: SQLWrapper, values: readonly string[]): SQL =>
   sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 
 /**
- * Inserts or replaces whole rows. They travel as one JSON text a statement,
- * since binding each value across the bridge to SQLite is what takes the time.
+ * Inserts or replaces one whole row for each source. Rows travel as one JSON text a statement, since
+ * binding each value across the bridge to SQLite is what takes the time. They are built a statement
+ * at a time, so the screen can redraw in between.
  */
-export async function putRows<Table extends SQLiteTable>(
+export async function putRows<Table extends SQLiteTable, Source>(
   tx: Transaction,
   table: Table,
-  rows: readonly Table['$inferSelect'][],
+  sources: readonly Source[],
+  toRow: (source: Source) => Table['$inferSelect'],
   onStored?: (count: number) => void,
 ): Promise<void> {
   const columns = Object.entries(getTableColumns<SQLiteTable>(table));
+  const names = sql.raw(columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', '));
   const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
   const toCells = (row: Record<string, unknown>) =>
     columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key])));
 
-  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
-    const chunk = rows.slice(start, start + ROWS_A_STATEMENT);
-    const json = JSON.stringify(chunk.map(toCells));
+  for (let start = 0; start < sources.length; start += ROWS_A_STATEMENT) {
+    const rows = sources.slice(start, start + ROWS_A_STATEMENT).map((source) => toCells(toRow(source)));
     await tx.run(
-      sql`insert or replace into ${table} (${namesOf(columns)}) select ${cells} from json_each(${json})`,
+      sql`insert or replace into ${table} (${names}) select ${cells} from json_each(${JSON.stringify(rows)})`,
     );
-    onStored?.(start + chunk.length);
+    onStored?.(start + rows.length);
   }
-}
-
-function namesOf(columns: [string, unknown][]): SQL {
-  return sql.join(
-    columns.map(([key]) => sql.identifier(toSnakeCase(key))),
-    sql`, `,
-  );
 }

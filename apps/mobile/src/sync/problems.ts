@@ -8,11 +8,20 @@ export class ProblemError extends Error {
   }
 }
 
+/** What a proxy before the server means by its own error pages. */
+const PROXY_REPLIES: Record<number, Problem['code']> = {
+  413: 'too_large',
+  500: 'internal',
+  502: 'unreachable',
+  503: 'unreachable',
+  504: 'timeout',
+};
+
 export function problemOf(error: unknown): Problem {
   if (error instanceof ProblemError) return error.problem;
   if (error instanceof ApiError)
     return { code: error.code, ...(error.details && { details: error.details }) };
-  if (error instanceof NetworkError) return { code: error.kind };
+  if (error instanceof NetworkError) return { code: PROXY_REPLIES[error.status ?? 0] ?? error.kind };
   // The client throws nothing else, which leaves the database and the files.
   return { code: 'phone_storage' };
 }
@@ -25,6 +34,7 @@ const SHARED_TROUBLES: readonly Problem['code'][] = [
   'unreachable',
   'timeout',
   'cancelled',
+  'unexpected_reply',
   'refresh_refused',
   'too_many_requests',
   'database_unavailable',
