@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // The database's migrations are imported as text.
-  plugins: [['inline-import', { extensions: ['.sql'] }]],
-};
+module.exports = { presets: ['babel-preset-expo'] };

@@ -1,7 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(module.path);
-config.resolver.sourceExts.push('sql');
 // SQLite runs as WebAssembly in the browser build.
 config.resolver.assetExts.push('wasm');
 

@@ -1,12 +1,11 @@
-import { currencyDecimals, displayPercent, LIMITS, toMajorUnits, type ProgressMode } from '@progress/domain';
+import { currencyDecimals, displayPercent, LIMITS, type ProgressMode } from '@progress/domain';
 import { format } from 'date-fns/format';
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { enGB } from 'date-fns/locale/en-GB';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { I18n } from 'i18n-js';
-import { common } from './areas/common';
-import type { Language } from './translate';
+import { createTranslate, type Language } from './translate';
 
 /** The phone's region, which decides how numbers look whatever the app's language. */
 export interface Region {
@@ -18,17 +17,21 @@ export interface Region {
 const numbers = new I18n();
 const NO_BREAK = '\u00a0';
 
+/** As text, since a float would lose the last cent of the largest amounts. */
+const majorUnits = (minor: number, currency: string) => `${minor}e-${currencyDecimals(currency)}`;
+
 export function createFormats(language: Language, region: Region) {
   const separator = region.decimalSeparator ?? '.';
   const delimiter = region.digitGroupingSeparator ?? '';
   const regionCode = region.regionCode ?? 'US';
   const locale = { es, en: regionCode === 'US' ? enUS : enGB }[language];
 
-  const fixed = (value: number, precision: number, stripInsignificantZeros = false) =>
+  const fixed = (value: number | string, precision: number, stripInsignificantZeros = false) =>
     numbers.numberToRounded(value, { precision, separator, delimiter, stripInsignificantZeros });
-  const trimmed = (value: number, precision: number) => fixed(value, precision, true);
+  const trimmed = (value: number | string, precision: number) => fixed(value, precision, true);
   const quantity = (value: number, unit?: string | null) =>
     trimmed(value, LIMITS.decimalPlaces) + (unit ? NO_BREAK + unit : '');
+  const t = createTranslate(language, quantity);
 
   // Hermes lacks formatToParts on iOS, so a formatted 1 shows where the symbol goes.
   const moneyPatterns = new Map<string, string>();
@@ -46,7 +49,7 @@ export function createFormats(language: Language, region: Region) {
   }
 
   function money(minor: number, currency: string) {
-    const digits = fixed(toMajorUnits(Math.abs(minor), currency), currencyDecimals(currency));
+    const digits = fixed(majorUnits(Math.abs(minor), currency), currencyDecimals(currency));
     return (minor < 0 ? '-' : '') + withSymbol(digits, currency);
   }
 
@@ -59,13 +62,13 @@ export function createFormats(language: Language, region: Region) {
       Number.isInteger(minor)
         ? money(minor, currency)
         : withSymbol(
-            trimmed(toMajorUnits(minor, currency), LIMITS.decimalPlaces + currencyDecimals(currency)),
+            trimmed(majorUnits(minor, currency), LIMITS.decimalPlaces + currencyDecimals(currency)),
             currency,
           ),
     percent: (progress: number, decimals = 0) => `${trimmed(displayPercent(progress, decimals), decimals)}%`,
     /** A value in its item's own terms. */
     itemValue({ mode, unit }: { mode: ProgressMode; unit: string | null }, value: number) {
-      if (mode === 'binary') return value > 0 ? common[language].done : common[language].notDone;
+      if (mode === 'binary') return t(value > 0 ? 'common.done' : 'common.notDone');
       return mode === 'percent' ? `${quantity(value)}%` : quantity(value, unit);
     },
     distance: (metres: number) =>

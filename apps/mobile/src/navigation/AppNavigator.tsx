@@ -1,18 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useAutoRefresh } from '@/hooks/useAutoRefresh';
+import { MyProjectsScreen } from '@/screens/Projects/MyProjectsScreen';
 import type { RouteParams } from '@/types/routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-export function AppNavigator({ signedIn = false }: { signedIn?: boolean }) {
+export function AppNavigator() {
+  useAutoRefresh();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {signedIn ? (
-        <Stack.Group>
-        </Stack.Group>
-      ) : (
-        <Stack.Group>
-        </Stack.Group>
-      )}
+    <Stack.Navigator initialRouteName="MyProjects" screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="MyProjects" component={MyProjectsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,0 +1,2 @@
+// react-native-maps has no browser build.
+export { SiteDrawing as SiteMap } from './SiteDrawing';

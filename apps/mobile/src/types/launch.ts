@@ -1,0 +1,2 @@
+/** Why the app cannot be shown. */
+export type LaunchObstacle = 'otherTab' | 'insecurePage' | 'failed' | 'crashed';
