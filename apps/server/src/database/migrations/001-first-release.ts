@@ -54,6 +54,7 @@ create table line (
   mode text not null, unit text, quantity double precision not null, "peakQuantity" double precision not null,
   "unitPrice" double precision not null, amount bigint not null, removed integer not null, version bigint not null);
 create index line_by_position on line ("projectId", position);
+create index line_by_model on line ("projectId", "modelId") where "modelId" is not null;
 create index line_by_version on line ("projectId", version);
 
 create table item (
@@ -78,6 +79,7 @@ create table session (
 create index session_by_version on session ("projectId", version);
 create index session_by_user on session ("projectId", "userId", version);
 create index session_by_project on session ("projectId", status, "sentAt", id);
+create index session_by_property on session ("projectId", "propertyId") where "propertyId" is not null;
 create index session_by_status on session (status, "sentAt", id);
 create index session_by_time on session ("sentAt", id);
 
@@ -107,7 +109,8 @@ create table ledger (
   id ${serialKey} primary key, "projectId" text not null, "propertyId" text, "itemId" text not null,
   "sessionId" text not null, "entryId" text not null, "capturerId" text not null, "actorId" text not null,
   kind text not null, note text, at bigint not null, "valueMicros" bigint not null, amount bigint not null);
-create index ledger_by_project on ledger ("projectId", id);
+create index ledger_by_time on ledger ("projectId", at, id);
+create index ledger_by_property on ledger ("projectId", "propertyId", at, id) where "propertyId" is not null;
 create index ledger_by_item on ledger ("itemId")`;
 
 export async function up(db: Kysely<unknown>): Promise<void> {
