@@ -1,3 +1,6 @@
+import { budgetHandlers } from './budgets/budgetHandlers';
+import { modelHandlers } from './budgets/modelHandlers';
+import { projectHandlers } from './projects/projectHandlers';
 import { bundleHandlers } from './bundles/bundleHandlers';
 import { photoHandlers } from './photos/photoHandlers';
 import { reviewHandlers } from './reviews/reviewHandlers';
@@ -11,6 +14,9 @@ export const handlers = {
   ...healthHandlers,
   ...signInHandlers,
   ...peopleHandlers,
+  ...projectHandlers,
+  ...budgetHandlers,
+  ...modelHandlers,
   ...bundleHandlers,
   ...photoHandlers,
   ...sessionHandlers,

@@ -93,3 +93,7 @@ export function isAllowedLowering(mode: ProgressMode, sent: number, lowered: num
 export function combinePending(mode: ProgressMode, values: readonly number[]): number {
   return values.reduce((total, value) => valueAfter(mode, total, value), 0);
 }
+
+/** Lowered to nothing. Such an entry is unapproved work, photos included, although its session is approved. */
+export const isStruckOut = (entry: { value: number; approvedValue: number | null }): boolean =>
+  entry.approvedValue === 0 && entry.value > 0;

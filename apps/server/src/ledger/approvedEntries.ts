@@ -1,10 +1,11 @@
 import { inChunks } from '../database/bulk';
-import type { Database, EntryRow } from '../database/tables';
+import type { Database, EntryRow, LedgerRow } from '../database/tables';
 
 export interface ApprovedEntry {
   id: string;
   approvedValue: number;
-  capturerId: string;
+  /** What a ledger row says of where it came from. */
+  source: Pick<LedgerRow, 'itemId' | 'sessionId' | 'entryId' | 'capturerId'>;
   row: EntryRow;
 }
 
@@ -26,7 +27,8 @@ export async function approvedEntriesOf(
   );
   const byItem = new Map(itemIds.map((itemId): [string, ApprovedEntry[]] => [itemId, []]));
   for (const { capturerId, ...row } of rows) {
-    byItem.get(row.itemId)?.push({ id: row.id, approvedValue: row.approvedValue ?? 0, capturerId, row });
+    const source = { itemId: row.itemId, sessionId: row.sessionId, entryId: row.id, capturerId };
+    byItem.get(row.itemId)?.push({ id: row.id, approvedValue: row.approvedValue ?? 0, source, row });
   }
   return byItem;
 }

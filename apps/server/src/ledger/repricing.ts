@@ -39,15 +39,7 @@ export async function postRepricing(
     if (!terms || !entries) continue;
     const after = settle(terms.after, entries);
     for (const { entry, value, amount } of corrections(entries, settle(terms.before, entries), after)) {
-      const source = { sessionId: entry.row.sessionId, entryId: entry.id, capturerId: entry.capturerId };
-      postings.push({
-        kind: 'adjustment',
-        itemId: item.id,
-        propertyId: item.propertyId,
-        ...source,
-        value,
-        amount,
-      });
+      postings.push({ kind: 'adjustment', ...entry.source, propertyId: item.propertyId, value, amount });
     }
     repriced.push({ ...item, executedAmount: after.executedAmount });
   }
