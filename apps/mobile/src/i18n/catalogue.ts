@@ -3,6 +3,13 @@ import { launch } from './areas/launch';
 import { photos } from './areas/photos';
 import { properties } from './areas/properties';
 import { site } from './areas/site';
+import { problems } from './areas/problems';
+import { signIn } from './areas/signIn';
+import { myProjects } from './areas/myProjects';
+import { downloads } from './areas/downloads';
+import { sending } from './areas/sending';
+import { sessionDetail } from './areas/sessionDetail';
+import { settings } from './areas/settings';
 
 /** Every text of the app. A key is its area's name and then its path: `common.status.draft`. */
 export const catalogue = {
@@ -11,4 +18,11 @@ export const catalogue = {
   photos,
   properties,
   site,
+  problems,
+  signIn,
+  myProjects,
+  downloads,
+  sending,
+  sessionDetail,
+  settings,
 };

@@ -97,3 +97,9 @@ async function findOutdated(db: Reader, session: LocalSession, entryRows: LocalE
     ]),
   );
 }
+
+/** The session that a rejected one was duplicated into. */
+export async function findCorrectionId(db: Reader, sessionId: string): Promise<string | null> {
+  const found = db.select({ id: sessions.id }).from(sessions).where(eq(sessions.duplicatedFrom, sessionId));
+  return (await found.get())?.id ?? null;
+}

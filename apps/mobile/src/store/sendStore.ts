@@ -18,6 +18,8 @@ export interface SendJob extends SendProgress {
 interface SendState {
   /** The latest send of each session, by its id. */
   jobs: Record<string, SendJob>;
+  /** The sessions queued since the queue was last empty. */
+  round: string[];
   /** Queues sessions behind those under way. It goes on while the user moves around the app, and never throws. */
   send: (sessionIds: readonly string[]) => Promise<void>;
   cancel: () => void;
@@ -57,12 +59,16 @@ export const useSendStore = create<SendState>((set, get) => {
 
   return {
     jobs: {},
+    round: [],
 
     async send(sessionIds) {
       const account = activeAccount();
       const { signal } = work;
       const ids = sessionIds.filter((id) => !isUnderWay(get().jobs[id]));
-      set(({ jobs }) => ({ jobs: { ...jobs, ...Object.fromEntries(ids.map((id) => [id, QUEUED])) } }));
+      set(({ jobs, round }) => ({
+        jobs: { ...jobs, ...Object.fromEntries(ids.map((id) => [id, QUEUED])) },
+        round: round.some((id) => isUnderWay(jobs[id])) ? [...new Set([...round, ...ids])] : ids,
+      }));
 
       const outcomes = await inTurn(async () => {
         const sizes = await bytesToUpload(account.db, ids).catch(() => []);
@@ -87,5 +93,5 @@ export const useSendStore = create<SendState>((set, get) => {
 
 whenAccountLeaves(() => {
   useSendStore.getState().cancel();
-  useSendStore.setState({ jobs: {} });
+  useSendStore.setState({ jobs: {}, round: [] });
 });

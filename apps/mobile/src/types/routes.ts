@@ -5,7 +5,8 @@ export type RouteParams = {
   MyProjects: undefined;
   DownloadProjects: undefined;
   Settings: undefined;
-  SendProgress: { sessionIds: string[] };
+  /** It starts sending them, unless it is opened only to watch a send under way. */
+  SendProgress: { sessionIds: string[]; watchOnly?: boolean };
   SessionDetail: { sessionId: string };
   ProjectDetail: { projectId: string };
   /** A null property stands for General works, or for a project that has no properties. */

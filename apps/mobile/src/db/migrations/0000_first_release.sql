@@ -76,6 +76,7 @@ CREATE TABLE `sessions` (
 );
 
 CREATE INDEX `sessions_by_project` ON `sessions` (`project_id`,`status`);
+CREATE INDEX `sessions_by_status` ON `sessions` (`status`);
 CREATE UNIQUE INDEX `one_draft_a_property` ON `sessions` (`project_id`,`property_id`) WHERE status = 'draft';
 CREATE UNIQUE INDEX `one_general_draft` ON `sessions` (`project_id`) WHERE status = 'draft' and property_id is null;
 CREATE TABLE `approved_photos` (
@@ -121,7 +122,7 @@ CREATE TABLE `budget_lines` (
 	PRIMARY KEY(`project_id`, `id`)
 );
 
-CREATE INDEX `lines_by_owner` ON `budget_lines` (`project_id`,`model_id`,`property_id`);
+CREATE INDEX `lines_by_owner` ON `budget_lines` (`project_id`,`model_id`,`property_id`,`position`);
 CREATE TABLE `chapter_totals` (
 	`project_id` text NOT NULL,
 	`chapter` text NOT NULL,

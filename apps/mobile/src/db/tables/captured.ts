@@ -44,6 +44,7 @@ export const sessions = sqliteTable(
   },
   (table) => [
     index('sessions_by_project').on(table.projectId, table.status),
+    index('sessions_by_status').on(table.status),
     uniqueIndex('one_draft_a_property')
       .on(table.projectId, table.propertyId)
       .where(sql`status = 'draft'`),

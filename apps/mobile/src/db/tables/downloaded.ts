@@ -83,7 +83,7 @@ export const budgetLines = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.projectId, table.id] }),
-    index('lines_by_owner').on(table.projectId, table.modelId, table.propertyId),
+    index('lines_by_owner').on(table.projectId, table.modelId, table.propertyId, table.position),
   ],
 );
 

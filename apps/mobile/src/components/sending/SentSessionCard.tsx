@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppText } from '@/components/shared/AppText';
+import { ListCard } from '@/components/shared/ListCard';
+import { SessionStatusPill, STATUS_LOOKS } from '@/components/shared/SessionStatusPill';
+import type { LocalProject } from '@/db/schema';
+import { problemText } from '@/i18n/problemText';
+import { useFormat } from '@/i18n/useFormat';
+import { useText } from '@/i18n/useText';
+import type { SessionListing } from '@/repositories/sessionRepository';
+import type { Problem } from '@/types/problem';
+import { placeOf } from './placeOf';
+
+interface Props {
+  session: SessionListing;
+  project: LocalProject;
+  problem: Problem | null;
+}
+
+export function SentSessionCard({ session, project, problem }: Props) {
+  const t = useText();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <ListCard
+      {...STATUS_LOOKS[session.status]}
+      title={placeOf(t, session, project) ?? project.name}
+      details={[
+        t('sessionDetail.entries', { count: session.entryCount }),
+        session.photoCount > 0 && t('sessionDetail.photos', { count: session.photoCount }),
+        format.money(session.sentAmount, project.currency),
+      ]}
+      trailing={<SessionStatusPill status={session.status} />}
+      onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
+    >
+      {problem && <AppText tone="warning">{problemText(t, problem)}</AppText>}
+    </ListCard>
+  );
+}

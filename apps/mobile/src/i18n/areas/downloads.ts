@@ -1,0 +1,55 @@
+const en = {
+  title: 'Download projects',
+  subtitle: 'Assigned to you',
+  role: {
+    capturer: 'Capturer',
+    viewer: 'Read-only',
+  },
+  size: 'about %{size}',
+  download: 'Download',
+  downloadNamed: 'Download %{name}',
+  open: 'Open',
+  openNamed: 'Open %{name}',
+  cancelNamed: 'Cancel downloading %{name}',
+  downloaded: 'Downloaded',
+  step: {
+    receiving: 'Downloading…',
+    storing: 'Saving on this phone…',
+    photos: 'Getting approved photos…',
+  },
+  photosLeft: 'The project is ready. Its remaining photos come with the next sync.',
+  cap: 'A download includes the latest approved photos, up to about %{size} a project.',
+  none: 'No projects assigned to you',
+  noneHint: 'Ask your administrator to add you to a project, then check again.',
+  checkAgain: 'Check again',
+  failed: 'The list could not be loaded',
+};
+
+const es: typeof en = {
+  title: 'Descargar obras',
+  subtitle: 'Asignadas a ti',
+  role: {
+    capturer: 'Capturista',
+    viewer: 'Solo lectura',
+  },
+  size: 'aprox. %{size}',
+  download: 'Descargar',
+  downloadNamed: 'Descargar %{name}',
+  open: 'Abrir',
+  openNamed: 'Abrir %{name}',
+  cancelNamed: 'Cancelar la descarga de %{name}',
+  downloaded: 'Descargada',
+  step: {
+    receiving: 'Descargando…',
+    storing: 'Guardando en el teléfono…',
+    photos: 'Descargando fotos aprobadas…',
+  },
+  photosLeft: 'La obra está lista. Las fotos que faltan llegarán en la próxima sincronización.',
+  cap: 'Cada descarga incluye las últimas fotos aprobadas, hasta unos %{size} por obra.',
+  none: 'No tienes obras asignadas',
+  noneHint: 'Pide a tu administrador que te agregue a una obra y vuelve a consultar.',
+  checkAgain: 'Volver a consultar',
+  failed: 'No se pudo cargar la lista',
+};
+
+export const downloads = { en, es };

@@ -1,0 +1,51 @@
+const en = {
+  title: 'Send',
+  underWay: 'Sending…',
+  progress: 'Send progress',
+  waiting: 'Waiting for its turn',
+  photo: 'Photo %{number} of %{count}: %{item}',
+  record: 'Sending the progress record',
+  session: 'Session %{number} of %{count}',
+  carryOn: 'You can keep using the app while it sends.',
+  sent: { one: 'Session sent', other: '%{count} sessions sent' },
+  sentHint: 'The office can review it now. The result comes with a later sync.',
+  saved: 'Saved on this phone',
+  offline: {
+    one: 'No connection; your session is saved and ready to send',
+    other: 'No connection; your sessions are saved and ready to send',
+  },
+  notSent: 'Not sent yet',
+  partlySent: '%{sent} of %{count} sent',
+  kept: 'Nothing is lost: what was not sent stays on this phone.',
+  nextHouse: 'Next house',
+  done: 'Done',
+  keepWorking: 'Keep working',
+  cancel: 'Cancel send',
+};
+
+const es: typeof en = {
+  title: 'Envío',
+  underWay: 'Enviando…',
+  progress: 'Avance del envío',
+  waiting: 'Esperando su turno',
+  photo: 'Foto %{number} de %{count}: %{item}',
+  record: 'Enviando el registro de avance',
+  session: 'Sesión %{number} de %{count}',
+  carryOn: 'Puedes seguir usando la app mientras se envía.',
+  sent: { one: 'Sesión enviada', other: '%{count} sesiones enviadas' },
+  sentHint: 'La oficina ya puede revisar tu avance. Verás el resultado al sincronizar.',
+  saved: 'Guardado en el teléfono',
+  offline: {
+    one: 'Sin conexión; tu sesión está guardada y lista para enviar',
+    other: 'Sin conexión; tus sesiones están guardadas y listas para enviar',
+  },
+  notSent: 'Aún sin enviar',
+  partlySent: '%{sent} de %{count} enviadas',
+  kept: 'No se perdió nada: lo que no se envió sigue en este teléfono.',
+  nextHouse: 'Siguiente casa',
+  done: 'Listo',
+  keepWorking: 'Seguir trabajando',
+  cancel: 'Cancelar envío',
+};
+
+export const sending = { en, es };

@@ -1,0 +1,60 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { ButtonRow } from '@/components/shared/ButtonRow';
+import { PillButton } from '@/components/shared/PillButton';
+import { useText } from '@/i18n/useText';
+import type { WholeSession } from '@/repositories/sessionRepository';
+import { askToConfirm } from '@/store/feedbackStore';
+import { useRefreshStore } from '@/store/refreshStore';
+import { discardSession, returnToDraft } from '@/store/sessionActions';
+
+interface Props {
+  session: WholeSession;
+  canCapture: boolean;
+  underWay: boolean;
+}
+
+export function UnsentActions({ session, canCapture, underWay }: Props) {
+  const t = useText();
+  const navigation = useNavigation();
+  const { id, projectId, problem, mayBeOnServer } = session;
+  const isDraft = session.status === 'draft';
+  const send = () => navigation.navigate('SendProgress', { sessionIds: [id], watchOnly: underWay });
+  if (underWay) return <PillButton label={t('myProjects.viewSend')} onPress={send} />;
+
+  async function edit() {
+    const sessionId = isDraft ? id : await returnToDraft(id);
+    if (sessionId) navigation.dispatch(StackActions.replace('LocationCheck', { projectId, sessionId }));
+  }
+
+  async function discard() {
+    const confirmed = await askToConfirm({
+      title: t('sessionDetail.discardTitle'),
+      message: mayBeOnServer ? t('sessionDetail.discardMaybeSent') : t('sessionDetail.discardMessage'),
+      confirmLabel: t('sessionDetail.discard'),
+      destructive: true,
+    });
+    if (!confirmed || (await discardSession(id)) === null) return;
+    navigation.goBack();
+    if (mayBeOnServer) void useRefreshStore.getState().refresh();
+  }
+
+  return (
+    <>
+      {isDraft && canCapture && <PillButton label={t('sessionDetail.resume')} onPress={() => void edit()} />}
+      {!isDraft && (
+        <PillButton
+          icon="send"
+          label={problem && problem.code !== 'offline' ? t('common.retry') : t('sessionDetail.finish')}
+          disabled={session.entries.length === 0 || session.entries.some((entry) => entry.outdated)}
+          onPress={send}
+        />
+      )}
+      <ButtonRow>
+        {!isDraft && canCapture && (
+          <PillButton compact kind="secondary" label={t('sessionDetail.edit')} onPress={() => void edit()} />
+        )}
+        <PillButton compact kind="danger" label={t('sessionDetail.discard')} onPress={() => void discard()} />
+      </ButtonRow>
+    </>
+  );
+}
