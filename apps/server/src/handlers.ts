@@ -1,3 +1,4 @@
+import { importHandlers } from './budgetFiles/importHandlers';
 import { budgetHandlers } from './budgets/budgetHandlers';
 import { modelHandlers } from './budgets/modelHandlers';
 import { projectHandlers } from './projects/projectHandlers';
@@ -8,15 +9,16 @@ import { sessionHandlers } from './sessions/sessionHandlers';
 import { peopleHandlers } from './accounts/peopleHandlers';
 import { signInHandlers } from './accounts/signInHandlers';
 import type { Handlers } from './http/handler';
-import { healthHandlers } from './http/healthHandlers';
+import { serviceHandlers } from './http/serviceHandlers';
 
 export const handlers = {
-  ...healthHandlers,
+  ...serviceHandlers,
   ...signInHandlers,
   ...peopleHandlers,
   ...projectHandlers,
   ...budgetHandlers,
   ...modelHandlers,
+  ...importHandlers,
   ...bundleHandlers,
   ...photoHandlers,
   ...sessionHandlers,

@@ -7,6 +7,7 @@ export * from './schemas/accounts';
 export * from './schemas/budgets';
 export * from './schemas/bundle';
 export * from './schemas/common';
+export * from './schemas/imports';
 export * from './schemas/projects';
 export * from './schemas/reports';
 export * from './schemas/sessions';

@@ -1,0 +1,44 @@
+import { buffer } from 'node:stream/consumers';
+import type { Handlers } from '../http/handler';
+import { runJob } from '../jobs/runJob';
+import { readProject, writeOpenProject } from '../projects/openProject';
+import { Owners } from './revision/owners';
+
+export const importHandlers = {
+  async previewBudgetFile({ body, query, reply }) {
+    const preview = await runJob('previewBudgetFile', { bytes: await buffer(body), query });
+    reply.type('application/json');
+    return preview;
+  },
+
+  async previewLotFile({ body, query, reply }) {
+    const preview = await runJob('previewLotFile', { bytes: await buffer(body), query });
+    reply.type('application/json');
+    return preview;
+  },
+
+  compareBudget: async ({ body, scope: { projectId } }, { storage }) =>
+    runJob('compareBudget', { storage, projectId, json: await buffer(body) }),
+
+  importBudget: async ({ body, user, scope: { projectId } }, { storage, now }) =>
+    runJob('importBudget', { storage, projectId, json: await buffer(body), actorId: user.id, at: now() }),
+
+  importLots: ({ body: { lots }, scope: { projectId } }, services) =>
+    writeOpenProject(services, projectId, async (write) => {
+      const owners = await Owners.of(write.trx, projectId);
+      for (const lot of lots) owners.lot(lot);
+      await owners.storeNew(write);
+      return { added: owners.newLots.size, existing: lots.length - owners.newLots.size };
+    }),
+
+  async exportBudget({ query: { language }, scope: { projectId }, reply }, { db, storage }) {
+    const { name } = await readProject(db, projectId);
+    const workbook = await runJob('exportBudget', { storage, projectId, language });
+    reply.type('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet');
+    reply.header(
+      'Content-Disposition',
+      `attachment; filename*=UTF-8''${encodeURIComponent(name.replace(/[^\p{L}\p{N}]+/gu, ' ').trim())}.xlsx`,
+    );
+    return workbook;
+  },
+} satisfies Partial<Handlers>;

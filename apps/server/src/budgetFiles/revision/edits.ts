@@ -1,0 +1,30 @@
+import type { AddedLine, ChangedLine, LineEdits } from '../../budgets/lineRevisions';
+import { outcomeOf } from './comparison';
+import type { Step } from './plan';
+
+/**
+ * The edits that carry out a plan. The file's lines share out the positions that its stored lines hold,
+ * and new ones after `lastPosition`, so that they take the file's order and other lines stay put.
+ */
+export function editsFor(steps: Step[], lastPosition: number, keepProtected: boolean): LineEdits {
+  const positions = steps
+    .flatMap(({ before, after }) => (before && after ? before.position : []))
+    .sort((a, b) => a - b);
+  const add: AddedLine[] = [];
+  const change: ChangedLine[] = [];
+  const remove: string[] = [];
+
+  steps.forEach((step, at) => {
+    const { owner, before, after } = step;
+    const position = positions[at] ?? lastPosition + at - positions.length + 1;
+    const outcome = outcomeOf(step);
+    const stays = outcome === 'unchanged' || (outcome === 'protected' && keepProtected);
+    if (!before) {
+      if (after) add.push({ ...after, propertyId: owner.propertyId, modelId: owner.modelId, position });
+    } else if (!after) {
+      if (!stays) remove.push(before.id);
+    } else if (!stays) change.push({ ...after, lineId: before.id, position });
+    else if (position !== before.position) change.push({ lineId: before.id, position });
+  });
+  return { add, change, remove };
+}
