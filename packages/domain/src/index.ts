@@ -1,6 +1,7 @@
 export * from './access';
 export * from './budgetEdits';
 export * from './budgetLines';
+export * from './chapterTree';
 export * from './clockEvidence';
 export * from './decimal';
 export * from './fence';
@@ -13,3 +14,4 @@ export * from './sessionStates';
 export * from './settlement';
 export * from './siteDrawing';
 export * from './text';
+export * from './typedValues';

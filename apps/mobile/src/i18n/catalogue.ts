@@ -2,6 +2,8 @@ import { common } from './areas/common';
 import { launch } from './areas/launch';
 import { photos } from './areas/photos';
 import { properties } from './areas/properties';
+import { project } from './areas/project';
+import { items } from './areas/items';
 import { site } from './areas/site';
 import { problems } from './areas/problems';
 import { signIn } from './areas/signIn';
@@ -17,6 +19,8 @@ export const catalogue = {
   launch,
   photos,
   properties,
+  project,
+  items,
   site,
   problems,
   signIn,

@@ -5,7 +5,12 @@ import { DownloadProjectsScreen } from '@/screens/Projects/DownloadProjectsScree
 import { SettingsScreen } from '@/screens/Account/SettingsScreen';
 import { SendProgressScreen } from '@/screens/Sending/SendProgressScreen';
 import { SessionDetailScreen } from '@/screens/Sessions/SessionDetailScreen';
+import { ItemHistoryScreen } from '@/screens/ProjectDetail/ItemHistoryScreen';
+import { ItemListScreen } from '@/screens/ProjectDetail/ItemListScreen';
+import { PhotoTimelineScreen } from '@/screens/ProjectDetail/PhotoTimelineScreen';
+import { PropertyDetailScreen } from '@/screens/ProjectDetail/PropertyDetailScreen';
 import type { RouteParams } from '@/types/routes';
+import { ProjectNavigator } from './ProjectNavigator';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -18,6 +23,11 @@ export function AppNavigator() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="SendProgress" component={SendProgressScreen} />
       <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+      <Stack.Screen name="ProjectDetail" component={ProjectNavigator} />
+      <Stack.Screen name="ItemHistory" component={ItemHistoryScreen} />
+      <Stack.Screen name="ItemList" component={ItemListScreen} />
+      <Stack.Screen name="PhotoTimeline" component={PhotoTimelineScreen} />
+      <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
     </Stack.Navigator>
   );
 }

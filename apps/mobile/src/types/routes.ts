@@ -1,3 +1,5 @@
+import type { PropertyState, SessionStatus } from '@progress/domain';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type RouteParams = {
@@ -11,8 +13,9 @@ export type RouteParams = {
   ProjectDetail: { projectId: string };
   /** A null property stands for General works, or for a project that has no properties. */
   PropertyDetail: { projectId: string; propertyId: string | null };
+  ItemList: { projectId: string; propertyId: string | null; chapter?: string };
   ItemHistory: { projectId: string; itemId: string };
-  PhotoTimeline: { projectId: string; propertyId?: string };
+  PhotoTimeline: { projectId: string; propertyId?: string | null };
   LocationCheck: { projectId: string; sessionId?: string; propertyId?: string | null };
   PropertyPicker: { projectId: string };
   Capture: { sessionId: string };
@@ -22,6 +25,15 @@ export type RouteParams = {
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+export type ProjectTabParams = {
+  Summary: undefined;
+  Properties: { state: PropertyState | 'stalled' | 'all' } | undefined;
+  Sessions: { status: SessionStatus | null } | undefined;
+  Photos: undefined;
+};
+
+export type TabProps<Name extends keyof ProjectTabParams> = BottomTabScreenProps<ProjectTabParams, Name>;
 
 declare global {
   // This is how React Navigation learns the routes that useNavigation may open.

@@ -31,19 +31,25 @@ interface Props {
   /** Makes each property a tick box, and leaves out General works. */
   selectedIds?: readonly string[];
   only?: (property: LocalProperty) => boolean;
-  initialState?: StateFilter;
+  /** Each new object resets the filters to its state. */
+  preset?: { state: StateFilter };
   header?: ReactNode;
   refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 export function PropertyBrowser(props: Props) {
-  const { project, onChoose, draftPropertyIds = [], selectedIds, only, initialState = 'all' } = props;
+  const { project, onChoose, draftPropertyIds = [], selectedIds, only, preset } = props;
   const t = useText();
   const kind = propertyKind(project.type);
   const { data: all, failed } = useLocalQuery(['projects'], listProperties, project.id);
   const { data: hasGeneral } = useLocalQuery(['projects'], hasGeneralWorks, project.id);
   const properties = useMemo(() => (only ? all?.filter(only) : all) ?? [], [all, only]);
-  const [filters, setFilters] = useState({ ...NO_FILTERS, state: initialState });
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...preset });
+  const [applied, setApplied] = useState(preset);
+  if (preset !== applied) {
+    setApplied(preset);
+    setFilters({ ...NO_FILTERS, ...preset });
+  }
   const { rows, columns, nowMs, chooseGrid, ...view } = usePropertyRows(properties, filters, kind === 'lot');
   if (!all || hasGeneral === undefined) return <Unread failed={failed} />;
 
@@ -133,7 +139,7 @@ export function PropertyBrowser(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { gap: spacing.md, paddingTop: spacing.sm },
   block: { paddingTop: spacing.lg },
   card: { paddingTop: spacing.md },
   cells: { flexDirection: 'row', gap: spacing.sm, paddingTop: spacing.sm },

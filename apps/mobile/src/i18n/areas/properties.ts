@@ -27,7 +27,7 @@ const es: typeof en = {
     all: 'Todo',
     notStarted: 'Sin iniciar',
     inProgress: 'En curso',
-    stalled: 'En pausa',
+    stalled: 'Sin movimiento',
     complete: 'Completo',
   },
   block: 'Manzana %{block}',
