@@ -1,9 +1,9 @@
 import compress from '@fastify/compress';
-import cookie from '@fastify/cookie';
 import { ApiError } from '@progress/api';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { handlers } from './handlers';
 import { replyWithError } from './http/errorReplies';
+import { acceptOnlyJson } from './http/jsonBodies';
 import { DEFAULT_REQUESTS_PER_MINUTE, limitRate } from './http/rateLimit';
 import { logRequests } from './http/requestLog';
 import { addSecurityHeaders } from './http/securityHeaders';
@@ -35,11 +35,10 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   logRequests(app);
   await addSecurityHeaders(app);
   await limitRate(app, rateLimit);
-  await app.register(cookie, { hook: false });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(
     (api, _options, done) => {
-      api.removeContentTypeParser('text/plain');
+      acceptOnlyJson(api);
       serveRoutes(api, services, handlers);
       api.all('/*', () => Promise.reject(new ApiError('not_found')));
       done();

@@ -2,10 +2,12 @@
 import { program } from 'commander';
 import manifest from '../../../package.json';
 import { explainFailure } from './commands/explainFailure';
+import { backupCommand, resetPasswordCommand, restoreCommand } from './commands/maintenance';
 import { serveCommand } from './commands/serve';
 
 program.name(manifest.name).description(manifest.description).version(manifest.version);
 program.addCommand(serveCommand);
+program.addCommand(backupCommand).addCommand(restoreCommand).addCommand(resetPasswordCommand);
 
 try {
   await program.parseAsync();

@@ -1,5 +1,5 @@
-import type { SerializeOptions } from '@fastify/cookie';
 import { ApiError } from '@progress/api';
+import { parse, serialize, type SerializeOptions } from 'cookie';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Services } from '../services';
 import { TOKEN_LIFETIME_MS } from './tokens';
@@ -15,7 +15,7 @@ export function presentedToken(request: FastifyRequest): { kind: 'access' | 'coo
     if (!secret) throw new ApiError('unauthenticated');
     return { kind: 'access', secret };
   }
-  const secret = request.server.parseCookie(cookie)[COOKIE_NAME];
+  const secret = parse(cookie)[COOKIE_NAME];
   if (!secret) throw new ApiError('unauthenticated');
   // Another site can make a browser send its cookie, but cannot add a header without our consent.
   if (!['GET', 'HEAD'].includes(request.method) && !request.headers['x-requested-with']) {
@@ -27,9 +27,9 @@ export function presentedToken(request: FastifyRequest): { kind: 'access' | 'coo
 export function setSignInCookie(reply: FastifyReply, { publicUrl }: Services, secret: string): void {
   const secure = reply.request.protocol === 'https' || Boolean(publicUrl?.startsWith('https:'));
   const options = { ...COOKIE, secure, maxAge: TOKEN_LIFETIME_MS.cookie / 1000 };
-  reply.header('Set-Cookie', reply.server.serializeCookie(COOKIE_NAME, secret, options));
+  reply.header('Set-Cookie', serialize(COOKIE_NAME, secret, options));
 }
 
 export function clearSignInCookie(reply: FastifyReply): void {
-  reply.header('Set-Cookie', reply.server.serializeCookie(COOKIE_NAME, '', { ...COOKIE, maxAge: 0 }));
+  reply.header('Set-Cookie', serialize(COOKIE_NAME, '', { ...COOKIE, maxAge: 0 }));
 }

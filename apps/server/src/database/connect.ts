@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Database } from './tables';
 
 export interface StorageSettings {
@@ -7,23 +7,12 @@ export interface StorageSettings {
   databaseUrl?: string | undefined;
 }
 
-async function sqliteDialect(dataDir: string): Promise<Dialect> {
-  const { default: Sqlite } = await import('better-sqlite3');
-  const database = new Sqlite(join(dataDir, 'progress.sqlite'), { timeout: 15_000 });
-  database.pragma('journal_mode = WAL');
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  return new SqliteDialect({ database });
-}
+export const sqlitePath = (dataDir: string): string => join(dataDir, 'progress.sqlite');
 
-async function postgresDialect(connectionString: string): Promise<Dialect> {
-  const { default: pg } = await import('pg');
-  // Amounts and their sums stay below 2^53, so they are read as numbers rather than strings.
-  pg.types.setTypeParser(pg.types.builtins.INT8, Number);
-  pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  return new PostgresDialect({ pool: new pg.Pool({ connectionString }) });
-}
-
+/** Loads only the engine in use. */
 export async function connect({ dataDir, databaseUrl }: StorageSettings): Promise<Database> {
-  return new Kysely({ dialect: await (databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir)) });
+  const dialect = databaseUrl
+    ? (await import('./postgresDialect')).postgresDialect(databaseUrl)
+    : await (await import('./sqlite/sqliteDialect')).sqliteDialect(sqlitePath(dataDir));
+  return new Kysely({ dialect });
 }

@@ -10,8 +10,9 @@ export class DatabaseUnreachable extends Error {}
 
 // PostgreSQL's classes for a lost connection and a shutdown, and a write lock that SQLite never got.
 const UNAVAILABLE_CODE = /^(08...|57P0.|SQLITE_BUSY.*)$/;
-// The driver gives these no code.
-const LOST_CONNECTION = /^Connection terminated|is not queryable$/;
+// What the driver says when its socket, the only one that the server opens, goes dead.
+const LOST_CONNECTION =
+  /^Connection terminated|is not queryable$|^(read|write) (ECONNRESET|EPIPE|ETIMEDOUT)$/;
 
 export function isDatabaseUnavailable(error: Error): boolean {
   return (

@@ -10,6 +10,13 @@ export const accountRoutes = defineRoutes({
     access: 'public',
     reply: z.object({ status: z.literal('ok') }),
   },
+  describeApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This contract as an OpenAPI document',
+    access: 'public',
+    reply: z.looseObject({ openapi: z.string() }),
+  },
   signIn: {
     method: 'POST',
     path: '/auth/sign-in',

@@ -1,0 +1,30 @@
+import { PostgresDialect, type Dialect } from 'kysely';
+import pg from 'pg';
+import { OperatorError } from '../operatorError';
+import { DatabaseUnreachable } from './failures';
+
+const CONNECT_TIMEOUT_MS = 15_000;
+
+// Amounts and their sums stay below 2^53, so they are read as numbers rather than strings.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function postgresDialect(connectionString: string): Dialect {
+  if (!/^postgres(ql)?:\/\//.test(connectionString)) {
+    throw new OperatorError('DATABASE_URL must look like postgres://user:password@host/database.');
+  }
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // A lost connection fails its own query and leaves the pool. Unheard, its event would end the process.
+  const ignore = () => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  const connect = () =>
+    pool.connect().catch((cause: NodeJS.ErrnoException) => {
+      throw new DatabaseUnreachable(cause.message || cause.code, { cause });
+    });
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+}
