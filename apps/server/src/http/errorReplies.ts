@@ -18,6 +18,8 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
   const failure = asApiError(error, request);
   // The stack alone: a database error's other fields can quote a row.
   if (failure.status >= 500) request.log.error({ code: failure.code, stack: error.stack }, error.message);
+  // A phone reads no answer until it has sent its whole upload, so the rest must be taken and dropped.
+  request.raw.resume();
   // A handler may have described the file that it was about to send.
   for (const header of ['Content-Encoding', 'Content-Disposition', 'ETag']) reply.removeHeader(header);
   void reply

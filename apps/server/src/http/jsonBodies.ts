@@ -18,9 +18,7 @@ export function acceptOnlyJson(api: FastifyInstance): void {
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, json, done) => {
-    // Many clients name the type on every request, with a body or without.
-    if (json === '') done(null, undefined);
-    else if (isTooDense(json)) done(new ApiError('too_large'));
+    if (isTooDense(json)) done(new ApiError('too_large'));
     else void parseJson(request, json, done);
   });
 }

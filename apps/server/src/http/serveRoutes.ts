@@ -11,7 +11,8 @@ function serveRoute(app: FastifyInstance, services: Services, spec: RouteSpec, h
   const grants = new WeakMap<FastifyRequest, Grant>();
   const namesProject = typeof access === 'object' && 'project' in access;
 
-  if (spec.body === 'file') {
+  // A file is read by its handler, and a route with no body ignores whatever type a client names.
+  if (typeof spec.body !== 'object') {
     app.removeAllContentTypeParsers();
     app.addContentTypeParser('*', (_request, _payload, done) => done(null));
   }
