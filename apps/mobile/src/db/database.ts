@@ -35,6 +35,7 @@ function drizzleOver(query: SqliteConnection['query']): SqliteRemoteDatabase {
       // Drizzle takes a missing first row as undefined, although its type does not say so.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 }

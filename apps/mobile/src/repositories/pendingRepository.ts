@@ -33,6 +33,7 @@ export async function readPendingValues(
             inArray(sessions.status, ['ready', 'sending', 'sent']),
             propertyId === null ? isNull(sessions.propertyId) : eq(sessions.propertyId, propertyId),
             ne(sessions.id, exceptSessionId),
+            isNull(sessions.sentAmount),
             notInArray(sessions.id, db.select({ id: pendingValues.sessionId }).from(pendingValues)),
             notInArray(sessions.id, db.select({ id: serverCopies.sessionId }).from(serverCopies)),
             gt(entries.value, 0),

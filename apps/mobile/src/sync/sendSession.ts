@@ -61,7 +61,7 @@ async function sendAndRecord(
 
 async function deliver(tools: SyncTools, sessionId: string, options: SendOptions): Promise<Problem | null> {
   const session = await readWholeSession(tools.db, sessionId);
-  if (!session?.entries.length) throw new ProblemError({ code: 'nothing_to_send' });
+  if (!session?.entries.some((entry) => entry.value > 0)) throw new ProblemError({ code: 'nothing_to_send' });
   if (session.entries.some((entry) => entry.outdated)) throw new ProblemError({ code: 'entries_outdated' });
   try {
     await uploadPhotos(tools, session, options);

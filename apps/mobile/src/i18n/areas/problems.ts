@@ -8,7 +8,7 @@ const en = {
   interrupted: 'The app closed while sending. Retry to carry on from where it stopped.',
   photo_lost: 'A photo is no longer on this phone. Remove it from the session and retry.',
   photo_damaged: 'A photo arrived damaged. Retry to upload it again.',
-  nothing_to_send: 'This session has no entries left. Edit it or discard it.',
+  nothing_to_send: 'This session records no progress. Edit it to add some, or discard it.',
   earlier_version_reviewed:
     'An earlier version reached the server and has been reviewed. What it did not cover is kept as a separate session: check it and send it.',
   lost_by_server: 'The server no longer has this session. Send it again.',
@@ -45,7 +45,7 @@ const es: typeof en = {
   interrupted: 'La app se cerró durante el envío. Reintenta para continuar donde quedó.',
   photo_lost: 'Una foto ya no está en este teléfono. Quítala de la sesión y reintenta.',
   photo_damaged: 'Una foto llegó dañada. Reintenta para subirla de nuevo.',
-  nothing_to_send: 'Esta sesión se quedó sin partidas. Edítala o descártala.',
+  nothing_to_send: 'Esta sesión no registra avance. Edítala para agregarlo o descártala.',
   earlier_version_reviewed:
     'Una versión anterior llegó al servidor y ya fue revisada. Lo que no cubría quedó en una sesión aparte: revísala y envíala.',
   lost_by_server: 'El servidor ya no tiene esta sesión. Envíala de nuevo.',
