@@ -1,3 +1,7 @@
+import { camera } from './areas/camera';
+import { capture } from './areas/capture';
+import { finish } from './areas/finish';
+import { location } from './areas/location';
 import { common } from './areas/common';
 import { launch } from './areas/launch';
 import { photos } from './areas/photos';
@@ -15,6 +19,10 @@ import { settings } from './areas/settings';
 
 /** Every text of the app. A key is its area's name and then its path: `common.status.draft`. */
 export const catalogue = {
+  camera,
+  capture,
+  finish,
+  location,
   common,
   launch,
   photos,

@@ -34,6 +34,7 @@ export const typeScale = {
   heading: { fontSize: 30, lineHeight: 36, fontWeight: '700', letterSpacing: -0.5 },
   figure: { fontSize: 26, lineHeight: 32, fontWeight: '700', letterSpacing: -0.5 },
   section: { fontSize: 20, lineHeight: 26, fontWeight: '600', letterSpacing: -0.2 },
+  subsection: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
   title: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   body: { fontSize: 15, lineHeight: 21, fontWeight: '400' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },

@@ -25,8 +25,9 @@ export function ItemCard({
     item.code,
     item.mode === 'units' &&
       partOf(format.quantity(item.approvedValue), format.quantity(item.quantity, item.unit)),
-    partOf(format.money(item.executedAmount, currency), format.money(item.amount, currency)),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <Card onPress={onPress} style={styles.card}>
       <View style={styles.row}>
@@ -36,9 +37,16 @@ export function ItemCard({
         <AppText variant="title">{format.percent(progress)}</AppText>
       </View>
       <ThinBar progress={progress} pending={entryOutcome(item, item.pendingValue).progressAfter} />
-      <AppText variant="caption" tone="muted">
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
+      <View style={styles.details}>
+        {details !== '' && (
+          <AppText variant="caption" tone="muted" style={styles.measure}>
+            {details}
+          </AppText>
+        )}
+        <AppText variant="caption" tone="muted" style={styles.measure}>
+          {partOf(format.money(item.executedAmount, currency), format.money(item.amount, currency))}
+        </AppText>
+      </View>
       {item.pendingValue > 0 && (
         <AppText variant="caption" tone="info">
           {t('items.pending')}: {format.itemValue(item, item.pendingValue)}
@@ -52,4 +60,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginTop: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md },
   description: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  measure: { flexShrink: 1 },
 });

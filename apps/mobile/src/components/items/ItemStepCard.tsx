@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
-import { PillButton } from '@/components/shared/PillButton';
+
 import { SessionStatusPill } from '@/components/shared/SessionStatusPill';
+import { TextLink } from '@/components/shared/TextLink';
 import type { LocalProject } from '@/db/schema';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
@@ -56,9 +57,7 @@ export function ItemStepCard({ step, item, project, onOpenPhoto }: Props) {
         </AppText>
       ) : null}
       {step.isOwn && step.status !== 'draft' && (
-        <PillButton
-          compact
-          kind="secondary"
+        <TextLink
           label={t('items.openSession')}
           onPress={() => navigation.navigate('SessionDetail', { sessionId: step.sessionId })}
         />

@@ -32,10 +32,13 @@ export function ChapterRow({ branch, currency, isOpen, onPress }: Props) {
         <AppText numberOfLines={3} style={styles.name}>
           {name}
         </AppText>
-        <AppText variant="title">{format.percent(progress)}</AppText>
+
         {onPress && (
           <Icon name={isOpen === undefined ? 'chevron-right' : fold} size={18} color={colors.muted} />
         )}
+        <AppText variant="title" style={styles.percent}>
+          {format.percent(progress)}
+        </AppText>
       </View>
       <ThinBar progress={progress} />
       <AppText variant="caption" tone="muted">
@@ -66,5 +69,6 @@ export function ChapterRow({ branch, currency, isOpen, onPress }: Props) {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
+  percent: { marginLeft: 'auto', flexShrink: 0, paddingLeft: spacing.sm },
 });

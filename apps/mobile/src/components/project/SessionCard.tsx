@@ -1,7 +1,10 @@
+import { propertyKind } from '@progress/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { KIND_ICONS } from '@/components/properties/propertyLooks';
 import { AppText } from '@/components/shared/AppText';
-import { Card } from '@/components/shared/Card';
+import { DetailRow } from '@/components/shared/DetailRow';
+import { ListCard } from '@/components/shared/ListCard';
 import { PillButton } from '@/components/shared/PillButton';
 import { SessionStatusPill } from '@/components/shared/SessionStatusPill';
 import type { LocalProject } from '@/db/schema';
@@ -27,7 +30,6 @@ export function SessionCard({ session, project, wasDuplicated }: Props) {
     t(project.propertyCount > 0 ? 'common.generalWorks' : 'project.list.wholeProject');
   const canResume = status === 'draft' && acceptsCapture(project);
   const details = [
-    format.dateTime(session.finishedAt ?? session.startedAt),
     t('project.list.items', { count: session.entryCount }),
     session.photoCount > 0 && t('project.list.photos', { count: session.photoCount }),
   ];
@@ -40,22 +42,17 @@ export function SessionCard({ session, project, wasDuplicated }: Props) {
   ].filter(Boolean);
 
   return (
-    <Card
-      style={styles.card}
+    <ListCard
+      icon={session.propertyCode ? KIND_ICONS[propertyKind(project.type)] : 'layers'}
+      title={place}
+      details={[format.dateTime(session.finishedAt ?? session.startedAt)]}
+      trailing={<SessionStatusPill status={status} />}
       onPress={canResume ? undefined : () => navigation.navigate('SessionDetail', { sessionId })}
     >
-      <View style={styles.row}>
-        <AppText variant="title" numberOfLines={2} style={styles.grow}>
-          {place}
-        </AppText>
-        <SessionStatusPill status={status} />
-      </View>
-      <AppText variant="section">
-        {format.money(status === 'approved' ? session.executedAmount : sentAmount, project.currency)}
-      </AppText>
-      <AppText variant="caption" tone="muted">
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
+      <DetailRow
+        label={details.filter(Boolean).join(' · ')}
+        value={format.money(status === 'approved' ? session.executedAmount : sentAmount, project.currency)}
+      />
       {session.reviewNote ? (
         <AppText tone={status === 'rejected' ? 'danger' : undefined} numberOfLines={3}>
           {session.reviewNote}
@@ -67,7 +64,7 @@ export function SessionCard({ session, project, wasDuplicated }: Props) {
         </AppText>
       )}
       {canResume && (
-        <View style={[styles.row, styles.actions]}>
+        <View style={styles.row}>
           <PillButton
             compact
             kind="secondary"
@@ -86,13 +83,11 @@ export function SessionCard({ session, project, wasDuplicated }: Props) {
           />
         </View>
       )}
-    </Card>
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, marginTop: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   grow: { flex: 1 },
-  actions: { marginTop: spacing.sm },
 });

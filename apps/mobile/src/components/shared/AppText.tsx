@@ -14,7 +14,7 @@ function colorOf(tone: Props['tone']) {
 }
 
 export function AppText({ variant = 'body', tone, center, style, ...rest }: Props) {
-  const isLarge = typeScale[variant].fontSize >= typeScale.section.fontSize;
+  const isLarge = typeScale[variant].fontSize >= typeScale.subsection.fontSize;
   return (
     <Text
       maxFontSizeMultiplier={isLarge ? 1.4 : 2}

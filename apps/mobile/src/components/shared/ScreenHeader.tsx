@@ -6,6 +6,8 @@ import { spacing, TOUCH_TARGET } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
+const LONG_TITLE = 24;
+
 export interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -20,15 +22,16 @@ export function ScreenHeader({ title, subtitle, actions, back }: HeaderProps) {
   const { key } = useRoute();
   const isFirst = useNavigationState((state) => state.routes[0]?.key === key);
   const goBack = back ?? (!isFirst && (() => navigation.goBack()));
+  const smallVariant = title.length > LONG_TITLE ? 'subsection' : 'section';
   return (
     <View style={styles.header}>
       {goBack && <RoundButton icon="chevron-left" label={t('common.back')} onPress={goBack} />}
       <View style={styles.texts}>
-        <AppText variant={goBack ? 'section' : 'heading'} role="heading" numberOfLines={2}>
+        <AppText variant={goBack ? smallVariant : 'heading'} role="heading" numberOfLines={2}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
+          <AppText variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {subtitle}
           </AppText>
         ) : null}

@@ -13,8 +13,8 @@ const AREA = { ...OUTLINE, fillColor: 'rgba(91, 95, 239, 0.16)' };
 /** The fence over the platform's map, or drawn alone where the map would have no tiles. */
 export function SiteMap({ fence }: { fence: Fence }) {
   const t = useText();
-  const { isInternetReachable, isConnected } = useNetInfo();
-  if (!hasMapProvider() || !(isInternetReachable ?? isConnected)) return <SiteDrawing fence={fence} />;
+  const { isConnected } = useNetInfo();
+  if (!hasMapProvider() || !isConnected) return <SiteDrawing fence={fence} />;
 
   const center = toMapPoint({ lat: fence.siteLat, lng: fence.siteLng });
   const shape = fence.siteShape && shapeParts(fence.siteShape);

@@ -3,7 +3,7 @@ const en = {
   sessions: 'Sessions',
   start: 'Start progress',
   refresh: 'Update the project',
-  updated: 'Updated %{ago}',
+  updated: 'Synced %{date}',
   gone: 'This is no longer on the phone',
   goneHint: 'It was removed from the project, or the download was removed. Go back to see what is here.',
   notice: {
@@ -61,7 +61,7 @@ const es: typeof en = {
   sessions: 'Sesiones',
   start: 'Iniciar avance',
   refresh: 'Actualizar la obra',
-  updated: 'Actualizada %{ago}',
+  updated: 'Al %{date}',
   gone: 'Esto ya no está en el teléfono',
   goneHint: 'Se quitó de la obra, o se eliminó la descarga. Regresa para ver lo que hay.',
   notice: {

@@ -34,15 +34,13 @@ export function ItemHistoryScreen({ route }: ScreenProps<'ItemHistory'>) {
   const { events, status } = useItemEvents(projectId, itemId, story?.project.refreshedAt);
   const steps = useMemo(() => mergeSteps(story?.localSteps ?? [], events), [story, events]);
   const { open, viewer } = usePhotoViewer(
-    [...steps]
-      .reverse()
-      .flatMap(({ photos, note }) =>
-        photos.map((photo) => ({
-          ...photo,
-          title: t('photos.takenOn', { date: format.dateTime(photo.takenAt) }),
-          caption: note,
-        })),
-      ),
+    [...steps].reverse().flatMap(({ photos, note }) =>
+      photos.map((photo) => ({
+        ...photo,
+        title: t('photos.takenOn', { date: format.dateTime(photo.takenAt) }),
+        caption: note,
+      })),
+    ),
   );
   if (!story) return <MissingScreen isGone={story === null} failed={failed} />;
 

@@ -22,7 +22,7 @@ export function ProjectFrame({ project, children }: { project: LocalProject; chi
     <Screen
       scroll={false}
       title={project.name}
-      subtitle={t('project.updated', { ago: format.ago(project.refreshedAt) })}
+      subtitle={t('project.updated', { date: format.dateTime(project.refreshedAt) })}
       actions={
         <RoundButton icon="refresh-cw" label={t('project.refresh')} disabled={refreshing} onPress={refresh} />
       }

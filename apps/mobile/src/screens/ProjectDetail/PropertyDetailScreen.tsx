@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LatestPhotosCard } from '@/components/photos/LatestPhotosCard';
 import { ChaptersCard } from '@/components/project/ChaptersCard';
 import { MissingScreen } from '@/components/project/MissingScreen';
@@ -14,6 +14,7 @@ import { useProjectRefresh } from '@/hooks/useProjectRefresh';
 import { useText } from '@/i18n/useText';
 import { acceptsCapture } from '@/repositories/budgetRepository';
 import { readPropertySummary } from '@/repositories/summaryRepository';
+import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/routes';
 
 export function PropertyDetailScreen({ route, navigation }: ScreenProps<'PropertyDetail'>) {
@@ -41,20 +42,17 @@ export function PropertyDetailScreen({ route, navigation }: ScreenProps<'Propert
     <Screen
       title={property?.code ?? t('common.generalWorks')}
       subtitle={project.name}
-      actions={
-        <View>
-          <StatusPill label={t(`properties.filter.${state}`)} {...STATE_LOOKS[state]} />
-        </View>
-      }
+
       refreshControl={refreshControl}
       footer={acceptsCapture(project) && chapters.length > 0 && <StartButton {...route.params} />}
     >
       <ProgressCard standing={standing} currency={project.currency}>
-        {property?.description ? (
-          <AppText tone="muted" center>
-            {property.description}
+        <View style={styles.about}>
+          <AppText tone="muted" style={styles.description}>
+            {property?.description}
           </AppText>
-        ) : null}
+          <StatusPill label={t(`properties.filter.${state}`)} {...STATE_LOOKS[state]} />
+        </View>
       </ProgressCard>
       <ChaptersCard
         chapters={chapters}
@@ -65,3 +63,8 @@ export function PropertyDetailScreen({ route, navigation }: ScreenProps<'Propert
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  about: { flexDirection: 'row', gap: spacing.sm },
+  description: { flex: 1 },
+});

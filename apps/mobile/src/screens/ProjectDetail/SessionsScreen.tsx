@@ -53,7 +53,9 @@ export function SessionsScreen({
       refreshControl={refreshControl}
       contentContainerStyle={listPadding}
       renderItem={({ item }) => (
-        <SessionCard session={item} project={project} wasDuplicated={duplicated.has(item.id)} />
+        <View style={styles.card}>
+          <SessionCard session={item} project={project} wasDuplicated={duplicated.has(item.id)} />
+        </View>
       )}
       ListHeaderComponent={
         <View style={filters.length !== 1 && styles.header}>
@@ -73,4 +75,4 @@ export function SessionsScreen({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ card: { paddingTop: spacing.md }, header: { paddingTop: spacing.sm } });
