@@ -4,6 +4,7 @@ import { modelHandlers } from './budgets/modelHandlers';
 import { projectHandlers } from './projects/projectHandlers';
 import { bundleHandlers } from './bundles/bundleHandlers';
 import { photoHandlers } from './photos/photoHandlers';
+import { reportHandlers } from './reports/reportHandlers';
 import { reviewHandlers } from './reviews/reviewHandlers';
 import { sessionHandlers } from './sessions/sessionHandlers';
 import { peopleHandlers } from './accounts/peopleHandlers';
@@ -23,4 +24,5 @@ export const handlers = {
   ...photoHandlers,
   ...sessionHandlers,
   ...reviewHandlers,
+  ...reportHandlers,
 } satisfies Partial<Handlers>;

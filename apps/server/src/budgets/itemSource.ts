@@ -1,7 +1,6 @@
-import { GENERAL_WORKS } from '@progress/api';
+import type { Access } from '@progress/domain';
 import type { Database } from '../database/tables';
-import type { ProjectScope } from '../http/handler';
-import { withinReach } from '../projects/propertyReach';
+import { isNarrow, withinReach } from '../projects/propertyReach';
 
 /**
  * The live items that a caller reaches, with their lines. SQLite reads a cross join in the order written:
@@ -9,11 +8,10 @@ import { withinReach } from '../projects/propertyReach';
  */
 export function itemsOf(
   db: Database,
-  { projectId, access }: Pick<ProjectScope, 'projectId' | 'access'>,
+  { projectId, access }: { projectId: string; access: Access },
   propertyId?: string,
 ) {
-  const fewProperties = access.propertyIds !== null || (propertyId ?? GENERAL_WORKS) !== GENERAL_WORKS;
-  const joined = fewProperties
+  const joined = isNarrow(access, propertyId)
     ? db.selectFrom('item').crossJoin('line').where('item.projectId', '=', projectId)
     : db.selectFrom('line').crossJoin('item').where('line.projectId', '=', projectId);
   return joined

@@ -6,6 +6,8 @@ export const JOBS = {
   compareBudget: async () => (await import('../budgetFiles/revision/importJobs')).compareBudget,
   importBudget: async () => (await import('../budgetFiles/revision/importJobs')).importBudget,
   exportBudget: async () => (await import('../budgetFiles/exportBudget')).exportBudget,
+  report: async () => (await import('../reports/reportJobs')).reportJob,
+  trail: async () => (await import('../reports/reportJobs')).trailJob,
 } satisfies Record<string, () => Promise<(input: never) => unknown>>;
 
 export type JobName = keyof typeof JOBS;

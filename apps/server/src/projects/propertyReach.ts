@@ -16,3 +16,7 @@ export function withinReach(
   if (access.propertyIds === null) return sql`1 = 1`;
   return access.propertyIds.length > 0 ? sql`${property} in (${sql.join(access.propertyIds)})` : sql`1 = 0`;
 }
+
+/** Whether a request is about named properties, which are a small part of their project as a rule. */
+export const isNarrow = (access: Pick<Access, 'propertyIds'>, chosenId = GENERAL_WORKS): boolean =>
+  access.propertyIds !== null || chosenId !== GENERAL_WORKS;

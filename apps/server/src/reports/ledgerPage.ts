@@ -1,0 +1,51 @@
+import { ApiError, type LedgerRow, type Page } from '@progress/api';
+import { fromMicros, may, sessionSight } from '@progress/domain';
+import { sql } from 'kysely';
+import { pageFrom } from '../budgets/paging';
+import type { Database } from '../database/tables';
+import { toIso } from '../database/values';
+import { namedLedger, type Selection } from './selection';
+
+const PAGE_ROWS = 100;
+
+function olderThan(cursor: string) {
+  const [, at, id] = /^(\d{1,15})\.(\d{1,15})$/.exec(cursor) ?? [];
+  if (!at) throw new ApiError('invalid_request');
+  return sql<boolean>`(ledger.at, ledger.id) < (${Number(at)}, ${Number(id)})`;
+}
+
+export async function ledgerPage(
+  db: Database,
+  selection: Selection,
+  callerId: string,
+  { itemId, cursor }: { itemId?: string; cursor?: string },
+): Promise<Page<LedgerRow>> {
+  const { access } = selection;
+  let query = namedLedger(db, selection).select(['ledger.propertyId', 'ledger.capturerId', 'entry.status']);
+  if (cursor !== undefined) query = query.where(olderThan(cursor));
+  // Ids rise with time within a project, so both orders agree; each matches the index that serves it.
+  query =
+    itemId === undefined ? query.orderBy('ledger.at', 'desc') : query.where('ledger.itemId', '=', itemId);
+  const rows = await query
+    .orderBy('ledger.id', 'desc')
+    .limit(PAGE_ROWS + 1)
+    .execute();
+
+  return pageFrom(
+    rows,
+    PAGE_ROWS,
+    (row) => `${row.at}.${row.id}`,
+    ({ propertyId, capturerId, status, valueMicros, ...row }) => {
+      const sight = sessionSight(access, callerId, { userId: capturerId, propertyId, status });
+      // A reallocation carries the reason why another session was reversed.
+      const seesNote = row.kind === 'reallocation' ? may(access, 'seeAllSessions') : sight === 'full';
+      return {
+        ...row,
+        at: toIso(row.at),
+        sessionId: sight === 'none' ? null : row.sessionId,
+        note: seesNote ? row.note : null,
+        value: fromMicros(valueMicros),
+      };
+    },
+  );
+}

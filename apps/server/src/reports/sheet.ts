@@ -1,0 +1,66 @@
+import { currencyDecimals } from '@progress/domain';
+import type { CellStyle, CellValue, ColumnDef, WriteSheet } from 'hucre';
+import { writeXlsx } from 'hucre/xlsx';
+
+export interface Column extends Pick<ColumnDef, 'width' | 'numFmt' | 'style' | 'hidden'> {
+  title: string;
+}
+
+export interface Table {
+  name: string;
+  /** Lines of text above the table. The first is its title. */
+  heading: string[];
+  columns: Column[];
+  rows: CellValue[][];
+  /** Chapters and totals, by their index in `rows`. */
+  boldRows?: number[];
+}
+
+export const WRAPPED: CellStyle = { alignment: { wrapText: true } };
+const BOLD: CellStyle = { font: { bold: true, name: 'Calibri', size: 11 } };
+const TITLE: CellStyle = { font: { ...BOLD.font, size: 14 } };
+const COLUMN_TITLE: CellStyle = {
+  ...BOLD,
+  fill: { type: 'pattern', pattern: 'solid', fgColor: { rgb: 'E8EAF6' } },
+  alignment: { wrapText: true, vertical: 'center' },
+};
+
+/** Amounts go into cells as numbers in major units. A unit price may have more decimals than its currency. */
+export function moneyCells(currency: string) {
+  const decimals = currencyDecimals(currency);
+  const amountFormat = decimals > 0 ? `#,##0.${'0'.repeat(decimals)}` : '#,##0';
+  return {
+    amount: (minor: number): number => minor / 10 ** decimals,
+    amountFormat,
+    priceFormat: decimals > 0 ? `${amountFormat}######` : 'General',
+  };
+}
+
+function toSheet({ name, heading, columns, rows, boldRows = [] }: Table): WriteSheet {
+  const above = [...heading.map((line) => [line]), []];
+  const firstRow = above.length + 1;
+  const cells = new Map(heading.map((_, row) => [`${row},0`, { style: row === 0 ? TITLE : {} }]));
+  columns.forEach(({ numFmt }, column) => {
+    cells.set(`${above.length},${column}`, { style: COLUMN_TITLE });
+    for (const row of boldRows) cells.set(`${firstRow + row},${column}`, { style: { ...BOLD, numFmt } });
+  });
+  return {
+    name,
+    columns,
+    rows: [...above, columns.map(({ title }) => title), ...rows],
+    cells,
+    freezePane: { rows: firstRow },
+    pageSetup: {
+      orientation: 'landscape',
+      fitToPage: true,
+      fitToWidth: 1,
+      fitToHeight: 0,
+      printTitlesRow: `$${firstRow}:$${firstRow}`,
+    },
+  };
+}
+
+/** Every string is stored as text, so none can act as a formula. */
+export async function toWorkbook(tables: Table[]): Promise<Buffer> {
+  return Buffer.from(await writeXlsx({ sheets: tables.map(toSheet) }));
+}
