@@ -1,8 +1,8 @@
 import { currencyDecimals } from '@progress/domain';
-import type { CellStyle, CellValue, ColumnDef, WriteSheet } from 'hucre';
+import type { Cell, CellStyle, CellValue, ColumnDef, WriteSheet } from 'hucre';
 import { writeXlsx } from 'hucre/xlsx';
 
-export interface Column extends Pick<ColumnDef, 'width' | 'numFmt' | 'style' | 'hidden'> {
+export interface Column extends Pick<ColumnDef, 'width' | 'numFmt' | 'style'> {
   title: string;
 }
 
@@ -36,18 +36,33 @@ export function moneyCells(currency: string) {
   };
 }
 
+/** The library would store "#N/A" as an error, and a spreadsheet would read "_x0041_" as "A". */
+function keepAsText(rows: CellValue[][], cells: Map<string, Partial<Cell>>): void {
+  rows.forEach((values, row) =>
+    values.forEach((value, column) => {
+      if (typeof value !== 'string' || !/^#|_x/.test(value)) return;
+      const text = value.replace(/_(?=x[\da-fA-F]{4}_)/g, '_x005F_');
+      cells.set(`${row},${column}`, { ...cells.get(`${row},${column}`), richText: [{ text }] });
+    }),
+  );
+}
+
 function toSheet({ name, heading, columns, rows, boldRows = [] }: Table): WriteSheet {
   const above = [...heading.map((line) => [line]), []];
   const firstRow = above.length + 1;
-  const cells = new Map(heading.map((_, row) => [`${row},0`, { style: row === 0 ? TITLE : {} }]));
+  const cells = new Map<string, Partial<Cell>>(
+    heading.map((_, row) => [`${row},0`, { style: row === 0 ? TITLE : {} }]),
+  );
   columns.forEach(({ numFmt }, column) => {
     cells.set(`${above.length},${column}`, { style: COLUMN_TITLE });
     for (const row of boldRows) cells.set(`${firstRow + row},${column}`, { style: { ...BOLD, numFmt } });
   });
+  const allRows = [...above, columns.map(({ title }) => title), ...rows];
+  keepAsText(allRows, cells);
   return {
     name,
     columns,
-    rows: [...above, columns.map(({ title }) => title), ...rows],
+    rows: allRows,
     cells,
     freezePane: { rows: firstRow },
     pageSetup: {
