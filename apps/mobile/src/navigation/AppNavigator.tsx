@@ -9,6 +9,12 @@ import { ItemHistoryScreen } from '@/screens/ProjectDetail/ItemHistoryScreen';
 import { ItemListScreen } from '@/screens/ProjectDetail/ItemListScreen';
 import { PhotoTimelineScreen } from '@/screens/ProjectDetail/PhotoTimelineScreen';
 import { PropertyDetailScreen } from '@/screens/ProjectDetail/PropertyDetailScreen';
+import { ApplyToLotsScreen } from '@/screens/Capture/ApplyToLotsScreen';
+import { CameraScreen } from '@/screens/Capture/CameraScreen';
+import { CaptureScreen } from '@/screens/Capture/CaptureScreen';
+import { LocationCheckScreen } from '@/screens/Capture/LocationCheckScreen';
+import { PropertyPickerScreen } from '@/screens/Capture/PropertyPickerScreen';
+import { SessionReviewScreen } from '@/screens/Capture/SessionReviewScreen';
 import type { RouteParams } from '@/types/routes';
 import { ProjectNavigator } from './ProjectNavigator';
 
@@ -28,6 +34,12 @@ export function AppNavigator() {
       <Stack.Screen name="ItemList" component={ItemListScreen} />
       <Stack.Screen name="PhotoTimeline" component={PhotoTimelineScreen} />
       <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
+      <Stack.Screen name="LocationCheck" component={LocationCheckScreen} />
+      <Stack.Screen name="PropertyPicker" component={PropertyPickerScreen} />
+      <Stack.Screen name="Capture" component={CaptureScreen} />
+      <Stack.Screen name="Camera" component={CameraScreen} />
+      <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
+      <Stack.Screen name="ApplyToLots" component={ApplyToLotsScreen} />
     </Stack.Navigator>
   );
 }

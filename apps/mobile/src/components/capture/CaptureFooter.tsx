@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/shared/AppText';
+import { PillButton } from '@/components/shared/PillButton';
+import { useFormat } from '@/i18n/useFormat';
+import { useText } from '@/i18n/useText';
+import { useDraftStore } from '@/store/draftStore';
+import { spacing } from '@/theme/tokens';
+import { draftTotals, type DraftContents } from './draftFields';
+
+interface Props {
+  contents: DraftContents;
+  currency: string;
+  onReview: () => void;
+}
+
+export function CaptureFooter({ contents, currency, onReview }: Props) {
+  const t = useText();
+  const format = useFormat();
+  const { changedCount, executedAmount } = draftTotals(
+    contents,
+    useDraftStore((draft) => draft.inputs),
+  );
+  return (
+    <View style={styles.footer}>
+      <View style={styles.totals} accessible>
+        <AppText variant="section">{format.money(executedAmount, currency)}</AppText>
+        <AppText variant="caption" tone="muted">
+          {t('capture.changedCount', { count: changedCount })}
+        </AppText>
+      </View>
+      <PillButton label={t('capture.review')} onPress={onReview} style={styles.review} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  totals: { flex: 1 },
+  review: { minWidth: '40%' },
+});

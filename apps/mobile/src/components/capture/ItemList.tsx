@@ -1,0 +1,140 @@
+import { remainingValue, searchMatcher } from '@progress/domain';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { EmptyCard } from '@/components/shared/EmptyCard';
+import { SearchField } from '@/components/shared/SearchField';
+import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useText } from '@/i18n/useText';
+import type { LocalItem } from '@/repositories/budgetRepository';
+import { readLastApprovedPhotos, type CaptureSheet } from '@/repositories/captureRepository';
+import { useDraftStore } from '@/store/draftStore';
+import { listPadding, spacing } from '@/theme/tokens';
+import { ChapterRow } from './ChapterRow';
+import { draftTotals, type DraftContents } from './draftFields';
+import { ItemCard } from './ItemCard';
+import { ItemFilters, type ItemFilter } from './ItemFilters';
+import { toItemRows, type ItemListRow } from './itemRows';
+import { NoteSheet } from './NoteSheet';
+
+/** Keeps the field's error, its slider and the amount above the keyboard too. */
+const ROOM_UNDER_FIELD = 120;
+const NONE: ReadonlySet<string> = new Set();
+
+const keyboardAwareScroll = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView {...props} bottomOffset={ROOM_UNDER_FIELD} />
+);
+const isComplete = (item: LocalItem) => remainingValue(item) === 0;
+
+export function ItemList({ sheet, contents }: { sheet: CaptureSheet; contents: DraftContents }) {
+  const t = useText();
+  const { session, project, items } = sheet;
+  const list = useRef<FlashListRef<ItemListRow>>(null);
+  const { data: lastApproved } = useLocalQuery(
+    ['approvedPhotos'],
+    readLastApprovedPhotos,
+    project.id,
+    session.propertyId,
+  );
+  const [typedQuery, setQuery] = useState('');
+  const query = useDeferredValue(typedQuery);
+  // The changed items are those of the moment of choosing, so that a card stays while its field is emptied.
+  const [{ filter, touchedIds }, setFilter] = useState({ filter: 'all' as ItemFilter, touchedIds: NONE });
+  const [folded, setFolded] = useState(NONE);
+  const [noted, setNoted] = useState<LocalItem | null>(null);
+
+  const complete = useMemo(() => new Set(items.filter(isComplete)), [items]);
+  const rows = useMemo(() => {
+    const matches = searchMatcher(query);
+    const passes = (item: LocalItem) =>
+      filter === 'changed'
+        ? touchedIds.has(item.id)
+        : filter === 'all' || complete.has(item) === (filter === 'complete');
+    return toItemRows(
+      items.filter((item) => passes(item) && matches(item.searchText)),
+      folded,
+    );
+  }, [items, complete, query, filter, touchedIds, folded]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  function narrow(next: ItemFilter, text: string) {
+    const { inputs } = useDraftStore.getState();
+    if (next !== filter) setFilter({ filter: next, touchedIds: draftTotals(contents, inputs).touchedIds });
+    setQuery(text);
+    setFolded(NONE);
+  }
+  function fold(key: string) {
+    const next = new Set(folded);
+    if (!next.delete(key)) next.add(key);
+    setFolded(next);
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={t('capture.search')}
+          value={typedQuery}
+          onChangeText={(text) => narrow(filter, text)}
+        />
+      </View>
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item: row }) =>
+          row.type === 'chapter' ? (
+            <ChapterRow chapter={row} onFold={fold} />
+          ) : (
+            <ItemCard
+              sessionId={session.id}
+              project={project}
+              item={row.item}
+              entry={contents.entries.get(row.key)}
+              lastApproved={lastApproved?.get(row.key)}
+              onNote={setNoted}
+            />
+          )
+        }
+        renderScrollComponent={keyboardAwareScroll}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        // The iPhone's number pad has no key that closes it.
+        keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
+        contentContainerStyle={listPadding}
+        ListHeaderComponent={
+          <View style={rows[0]?.type !== 'chapter' && styles.filters}>
+            <ItemFilters
+              contents={contents}
+              completeCount={complete.size}
+              filter={filter}
+              onChange={(next) => narrow(next, typedQuery)}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyCard
+            icon="search"
+            title={t('capture.noMatch')}
+            action={{ label: t('capture.showAll'), onPress: () => narrow('all', '') }}
+          />
+        }
+      />
+      {noted && (
+        <NoteSheet
+          sessionId={session.id}
+          item={noted}
+          storedNote={contents.entries.get(noted.id)?.note ?? ''}
+          onClose={() => setNoted(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  filters: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,91 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Transaction } from '@/db/database';
+import { entries, photos, sessions } from '@/db/schema';
+import { findDraft, type DraftTools } from './draftRepository';
+import { reviewDraft, storeEstimates } from './finishRepository';
+import { readWholeSession, type WholeSession } from './sessionRepository';
+
+/** The property's one draft cannot take the session in: adding or replacing a value unasked could pay it twice. */
+export class DraftConflictError extends Error {}
+
+async function requireSession(tx: Transaction, sessionId: string, statuses: WholeSession['status'][]) {
+  const session = await readWholeSession(tx, sessionId);
+  if (!session || !statuses.includes(session.status)) throw new Error('The session has moved on');
+  return session;
+}
+
+/** Makes a Ready session its property's draft, joined with the draft that is already there. */
+async function becomeDraft(tx: Transaction, session: WholeSession): Promise<string> {
+  const draft = await findDraft(tx, session);
+  // The server tells a retry by its id, so a session that may have reached it keeps that id.
+  const [kept, absorbed] = draft?.mayBeOnServer ? [draft, session] : [session, draft];
+  if (absorbed) {
+    const keptItems = tx
+      .select({ id: entries.budgetItemId })
+      .from(entries)
+      .where(eq(entries.sessionId, kept.id));
+    const moving = eq(entries.sessionId, absorbed.id);
+    const shared = await tx.$count(entries, and(moving, inArray(entries.budgetItemId, keptItems)));
+    if (shared > 0 || absorbed.mayBeOnServer) throw new DraftConflictError();
+    // The server files an upload under its session's id.
+    await tx
+      .update(photos)
+      .set({ uploadState: 'pending', remotePath: null })
+      .where(inArray(photos.entryId, tx.select({ id: entries.id }).from(entries).where(moving)));
+    await tx.update(entries).set({ sessionId: kept.id }).where(moving);
+    await tx.delete(sessions).where(eq(sessions.id, absorbed.id));
+  }
+  await tx
+    .update(sessions)
+    .set({ status: 'draft', finishedAt: null, problem: null })
+    .where(eq(sessions.id, kept.id));
+  const review = await reviewDraft(tx, kept.id);
+  if (review) await storeEstimates(tx, review);
+  return kept.id;
+}
+
+/** Gives the id of the draft that now holds the session's entries. */
+export function reopenSession({ db }: DraftTools, sessionId: string): Promise<string> {
+  return db.write(['sessions', 'entries'], async (tx) => {
+    const session = await requireSession(tx, sessionId, ['ready', 'draft']);
+    return session.status === 'draft' ? session.id : becomeDraft(tx, session);
+  });
+}
+
+/** Copies a rejected session into a draft, under new ids. The copy shares the photos' files. */
+export function copyRejectedSession({ db, newId }: DraftTools, rejectedId: string): Promise<string> {
+  return db.write(['sessions', 'entries'], async (tx) => {
+    const rejected = await requireSession(tx, rejectedId, ['rejected']);
+    const draft = await findDraft(tx, rejected);
+    if (draft?.duplicatedFrom === rejectedId) return draft.id;
+
+    const sessionId = newId();
+    const { projectId, propertyId, propertyCode, startedAt, startLat, startLng, startAccuracyM, distanceM } =
+      rejected;
+    await tx.insert(sessions).values({
+      ...{ projectId, propertyId, propertyCode, startedAt, startLat, startLng, startAccuracyM, distanceM },
+      id: sessionId,
+      status: 'ready',
+      duplicatedFrom: rejectedId,
+    });
+    for (const { photos: entryPhotos, outdated, ...entry } of rejected.entries) {
+      const entryId = newId();
+      await tx
+        .insert(entries)
+        .values({
+          ...entry,
+          id: entryId,
+          sessionId,
+          executedAmount: 0,
+          approvedValue: null,
+          superseded: false,
+        });
+      for (const photo of entryPhotos.filter(({ localPath }) => localPath !== null)) {
+        await tx
+          .insert(photos)
+          .values({ ...photo, id: newId(), entryId, uploadState: 'pending', remotePath: null });
+      }
+    }
+    return becomeDraft(tx, await requireSession(tx, sessionId, ['ready']));
+  });
+}

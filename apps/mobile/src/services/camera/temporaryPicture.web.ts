@@ -1,0 +1,1 @@
+export const releaseTemporaryPicture = (uri: string): void => URL.revokeObjectURL(uri);
