@@ -1,4 +1,4 @@
-import { createHttpClient, keepTokensInMemory, type User } from '@progress/api';
+import { createHttpClient, keepTokensInMemory, type ProgressClient, type User } from '@progress/api';
 import { create } from 'zustand';
 import { defaultServerAddress } from '@/config/serverAddress';
 import { deleteSqlite } from '@/db/expoConnection';
@@ -36,6 +36,14 @@ async function fetchAndSaveTokens(server: string, email: string, password: strin
   const tokens = await client.signIn(email, password);
   await saveTokens(await accountKeyOf(server, tokens.user), tokens);
   return tokens.user;
+}
+
+/** A poor signal must not hold up signing out. The tokens leave the phone either way. */
+async function revokeTokens(client: ProgressClient): Promise<void> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), SIGN_OUT_WAIT_MS);
+  await client.signOut({ signal: controller.signal }).catch(() => undefined);
+  clearTimeout(timer);
 }
 
 export const useAccountStore = create<AccountState>((set, get) => {
@@ -101,15 +109,11 @@ export const useAccountStore = create<AccountState>((set, get) => {
       set({ status: 'starting', account: null });
       try {
         await writeLastUser({ server, user: null, signedIn: false });
-        // Revoking the tokens is a courtesy that a poor signal must not hold up.
-        await Promise.race([
-          client.signOut().catch(() => undefined),
-          new Promise((resolve) => setTimeout(resolve, SIGN_OUT_WAIT_MS)),
-        ]);
-        await clearSecret();
         await db.close();
         await deleteSqlite(key);
         await files.removeAll();
+        await revokeTokens(client);
+        await clearSecret();
       } finally {
         set({ status: 'signedOut', lastEmail: '', reason: null });
       }

@@ -71,7 +71,7 @@ export function createHttpClient(options: HttpClientOptions): ProgressClient {
       return signedIn;
     },
 
-    signOut: () => small((config) => call('signOut', {}, config)),
+    signOut: (transfer) => small((config) => call('signOut', {}, config), transfer),
 
     async changePassword(currentPassword, newPassword) {
       const body = { currentPassword, newPassword };

@@ -31,7 +31,7 @@ export interface PhotoAddress {
 export interface ProgressClient {
   /** Later calls are made as this user. */
   signIn(email: string, password: string): Promise<Tokens>;
-  signOut(): Promise<void>;
+  signOut(transfer?: Transfer): Promise<void>;
   /** It revokes the user's tokens, so sign in again afterwards. */
   changePassword(currentPassword: string, newPassword: string): Promise<void>;
   listProjects(transfer?: Transfer): Promise<Project[]>;

@@ -43,6 +43,7 @@ export const secureStore = {
 export const crypto = {
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
   digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+  digest: async (algorithm, bytes) => Uint8Array.from(createHash(algorithm).update(bytes).digest()).buffer,
   randomUUID,
 };
 

@@ -29,14 +29,14 @@ export function withServer() {
 }
 
 /** The app's own sync code and database, signed in over a link that a test can break. */
-export async function phoneOf(user, { limitMs, baseUrl, databaseFile }: any = {}) {
+export async function phoneOf(user, { limitMs, baseUrl }: any = {}) {
   const link = await startLink(tmpdir(), () => server.baseUrl);
   onTestFinished(() => link.close());
   const files = memoryPhotoFiles();
   const phone: any = {
     link,
     files,
-    db: await openTestDatabase(databaseFile),
+    db: await openTestDatabase(),
     tokens: keepTokensInMemory(),
     offline: false,
     askedToSignIn: 0,
