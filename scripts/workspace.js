@@ -18,8 +18,10 @@ export function run(command, args, options = {}) {
 /** Under `npm run` it uses npm's own script, which on Windows spares a shell. */
 export function npm(args, options) {
   const script = process.env.npm_execpath;
-  if (script) run(process.execPath, [script, ...args], options);
-  else run('npm', args, options);
+  // An install from git hands down the settings of the npm that started it.
+  const here = ['--prefix', ROOT, '--global=false', ...args];
+  if (script?.endsWith('npm-cli.js')) run(process.execPath, [script, ...here], options);
+  else run('npm', here, options);
 }
 
 function addTo(hash, path) {
@@ -31,8 +33,8 @@ function addTo(hash, path) {
 }
 
 /** Does the work unless `stamp` shows that it was done on the same inputs. A folder's name ends in a slash. */
-export async function unlessFresh({ stamp, inputs, salt = '' }, work) {
-  const hash = createHash('sha256').update(salt);
+export async function unlessFresh({ stamp, inputs }, work) {
+  const hash = createHash('sha256');
   for (const path of inputs) addTo(hash, path);
   const fingerprint = hash.digest('hex');
   if (existsSync(stamp)) {

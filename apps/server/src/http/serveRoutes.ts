@@ -36,7 +36,7 @@ function serveRoute(app: FastifyInstance, services: Services, spec: RouteSpec, h
 }
 
 /** Serves the contract: each route gets its access rule and its schemas, then its handler. */
-export function serveRoutes(app: FastifyInstance, services: Services, handlers: Partial<Handlers>): void {
+export function serveRoutes(app: FastifyInstance, services: Services, handlers: Handlers): void {
   for (const [name, handler] of Object.entries(handlers)) {
     // A plugin each, because content-type parsers belong to a plugin.
     void app.register((scope, _options, done) => {

@@ -48,13 +48,13 @@ export function clientFor(baseURL, token?) {
 }
 
 /** The real server on loopback, with an admin and a clock that a test can set. */
-export async function startServer() {
-  const { storage, discard } = await emptyStorage();
+export async function startServer({ postgres, ...settings }: any = {}) {
+  const { storage, discard } = await emptyStorage({ postgres });
   const db = await connect(storage);
   await migrate(db);
   let clockOffset = 0;
   const services = { db, storage, now: () => Date.now() + clockOffset };
-  const app = await createApp(services);
+  const app = await createApp(services, settings);
   const baseUrl = `${await app.listen({ host: '127.0.0.1', port: 0 })}/api`;
 
   /** A signed-in user, written straight to the database to spare each test the password hash. */
