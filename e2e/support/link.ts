@@ -5,7 +5,7 @@ import { createServer, request as forward } from 'node:http';
 /**
  * What lies between a phone and the server. It serves the app's browser build and passes the rest on.
  * Set `fault` to a function of `{ method, url }` that returns (or resolves to) one of:
- * nothing, 'drop-request', 'drop-reply', 'cut-reply', 'hang', or a `{ status, headers, body }` to answer with.
+ * nothing, 'drop-request', 'drop-reply', 'hold-reply', 'cut-reply', 'hang', or a `{ status, headers, body }` to answer with.
  */
 export async function startLink(phoneDir, serverUrl: () => string) {
   const link: any = { down: false, fault: undefined, requests: [] };
@@ -29,6 +29,7 @@ export async function startLink(phoneDir, serverUrl: () => string) {
     const options = { method: request.method, headers: request.headers, agent: false };
     const onward = forward(new URL(request.url, serverUrl()), options, (reply) => {
       Object.assign(seen, { status: reply.statusCode, bytes: Number(reply.headers['content-length'] ?? 0) });
+      if (fault === 'hold-reply') return reply.resume();
       if (fault === 'drop-reply') return reply.resume().on('end', () => request.socket.destroy());
       // A browser silently repeats a request that dies on a reused connection, which would hide a fault.
       response.writeHead(reply.statusCode, { ...reply.headers, connection: 'close' });

@@ -11,8 +11,8 @@ export const isAmong = (column: SQLWrapper, values: readonly string[]): SQL =>
 
 /**
  * Inserts or replaces one whole row for each source. Rows travel as one JSON text a statement, since
- * binding each value across the bridge to SQLite is what takes the time. They are built a statement
- * at a time, so the screen can redraw in between.
+ * binding each value across the bridge to SQLite is what takes the time. The next text is built while
+ * SQLite, on its own thread, stores this one.
  */
 export async function putRows<Table extends SQLiteTable, Source>(
   tx: Transaction,
@@ -27,11 +27,18 @@ export async function putRows<Table extends SQLiteTable, Source>(
   const toCells = (row: Record<string, unknown>) =>
     columns.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key])));
 
+  const encodeFrom = (start: number) =>
+    JSON.stringify(sources.slice(start, start + ROWS_A_STATEMENT).map((source) => toCells(toRow(source))));
+
+  let json = encodeFrom(0);
   for (let start = 0; start < sources.length; start += ROWS_A_STATEMENT) {
-    const rows = sources.slice(start, start + ROWS_A_STATEMENT).map((source) => toCells(toRow(source)));
-    await tx.run(
-      sql`insert or replace into ${table} (${names}) select ${cells} from json_each(${JSON.stringify(rows)})`,
-    );
-    onStored?.(start + rows.length);
+    const next = Math.min(start + ROWS_A_STATEMENT, sources.length);
+    [json] = await Promise.all([
+      next < sources.length ? afterYielding(() => encodeFrom(next)) : '',
+      tx.run(sql`insert or replace into ${table} (${names}) select ${cells} from json_each(${json})`),
+    ]);
+    onStored?.(next);
   }
 }
+
+const afterYielding = (work: () => string) => new Promise((resume) => setTimeout(resume, 0)).then(work);

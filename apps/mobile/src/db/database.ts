@@ -50,13 +50,16 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     throw error;
   }
   const inTurn = pLimit(1);
-  const direct = drizzleOver((text, params) => connection.query(text, params));
+  // Queries that one transaction starts together may share a prepared statement, so they take turns too.
+  const withinWrite = pLimit(1);
+  const direct = drizzleOver((text, params) => withinWrite(() => connection.query(text, params)));
   const queued = drizzleOver((text, params) => inTurn(() => connection.query(text, params)));
   const listeners = new Set<{ topics: readonly Topic[]; listener: () => void }>();
 
   return Object.assign(queued, {
     async write<Result>(topics: readonly Topic[], work: (tx: Transaction) => Promise<Result>) {
-      const result = await inTurn(() => allOrNothing(connection, () => work(direct)));
+      const drained = () => withinWrite(() => undefined);
+      const result = await inTurn(() => allOrNothing(connection, () => work(direct).finally(drained)));
       for (const watcher of [...listeners]) {
         if (watcher.topics.some((topic) => topics.includes(topic))) watcher.listener();
       }
