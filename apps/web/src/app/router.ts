@@ -18,13 +18,22 @@ const publicPages: RouteObject[] = [
   page('welcome', () => import('../pages/welcome/WelcomePage')),
 ];
 
-const signedInPages: RouteObject[] = [page('account', () => import('../pages/account/AccountPage'))];
+const signedInPages: RouteObject[] = [
+  page('review', () => import('../pages/reviewQueue/ReviewQueuePage')),
+  page('sessions/:sessionId', () => import('../pages/session/SessionPage')),page('account', () => import('../pages/account/AccountPage'))];
 
 const adminPages: RouteObject[] = [];
 
-const projectPages: RouteObject[] = [];
+const projectPages: RouteObject[] = [
+  page('', () => import('../pages/overview/OverviewPage')),
+  page('photos', () => import('../pages/photos/PhotosPage')),
+  page('items/:itemId', () => import('../pages/itemHistory/ItemHistoryPage')),
+  page('executed', () => import('../pages/executed/ExecutedPage')),
+  page('report', () => import('../pages/report/ReportPage')),];
 
-const projectAdminPages: RouteObject[] = [];
+const projectAdminPages: RouteObject[] = [
+  page('budget/import', () => import('../pages/import/BudgetImportPage')),
+];
 
 export const router = createBrowserRouter([
   {

@@ -4,6 +4,8 @@ import { useFormat, useText } from '../i18n';
 
 export interface SiteMarker extends LatLng {
   label: string;
+  /** Drawn as a faint circle, to scale. */
+  accuracyM?: number;
   /** A colour of the theme. */
   color?: 'ink' | 'green' | 'yellow' | 'red';
 }
@@ -58,6 +60,11 @@ export function SiteDrawing({ fence, markers = [], height = 280 }: Props) {
             <circle cx={centre.x} cy={centre.y} r={4} fill={FENCE} />
           </>
         )}
+        {markers.map(({ accuracyM = 0, ...position }, index) => {
+          const { x, y } = drawing.place(position);
+          const r = accuracyM * drawing.pixelsPerMetre;
+          return <circle key={index} cx={x} cy={y} r={r} fill="none" stroke={INK} strokeOpacity={0.3} />;
+        })}
         {markers.map((marker, index) => {
           const { x, y } = drawing.place(marker);
           return (

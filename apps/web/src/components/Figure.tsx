@@ -1,0 +1,22 @@
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+
+interface Props {
+  label: string;
+  large?: boolean;
+  children: ReactNode;
+}
+
+/** A number under its name. */
+export function Figure({ label, large, children }: Props) {
+  return (
+    <div role="group" aria-label={label}>
+      <Text c="dimmed" size="xs" aria-hidden>
+        {label}
+      </Text>
+      <Text fw={large ? 700 : 600} fz={large ? { base: 22, sm: 26 } : 'md'} lh={1.3}>
+        {children}
+      </Text>
+    </div>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Project } from '@progress/api';
+import { may } from '@progress/domain';
+import { Button } from '@mantine/core';
+import { Download } from 'react-feather';
+import { routeAddress } from '../api/callRoute';
+import { useLanguage, useText } from '../i18n';
+import type { Selection } from './filters/selection';
+
+/** Draws nothing for someone who may not see positions. */
+export function TrailButton({ project, selection }: { project: Project; selection: Selection }) {
+  const t = useText();
+  const language = useLanguage();
+  if (!may(project, 'seeAllSessions')) return null;
+  const address = routeAddress('exportTrail', {
+    params: { projectId: project.id },
+    query: { ...selection, language },
+  });
+  return (
+    <Button
+      component="a"
+      href={address}
+      download
+      variant="default"
+      w="fit-content"
+      leftSection={<Download size={16} aria-hidden />}
+    >
+      {t('ledger.exportTrail')}
+    </Button>
+  );
+}

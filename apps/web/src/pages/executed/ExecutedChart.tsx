@@ -1,0 +1,52 @@
+import '@mantine/charts/styles.css';
+import type { ExecutedDay } from '@progress/api';
+import { toMajorUnits } from '@progress/domain';
+import { AreaChart } from '@mantine/charts';
+import { addDays, eachDayOfInterval, formatISO, parseISO } from 'date-fns';
+import { useProject } from '../../app/context';
+import { useFormat, useText } from '../../i18n';
+
+/** One point for every day, from the eve of the first approval, so that a pause shows as a flat stretch. */
+function dailyTotals(days: ExecutedDay[]) {
+  const [first, last] = [days.at(0), days.at(-1)];
+  if (!first || !last) return [];
+  const totals = new Map(days.map(({ date, toDate }) => [date, toDate]));
+  let toDate = 0;
+  return eachDayOfInterval({ start: addDays(parseISO(first.date), -1), end: parseISO(last.date) }).map(
+    (day) => {
+      const date = formatISO(day, { representation: 'date' });
+      toDate = totals.get(date) ?? toDate;
+      return { date, toDate };
+    },
+  );
+}
+
+export function ExecutedChart({ days }: { days: ExecutedDay[] }) {
+  const t = useText();
+  const format = useFormat();
+  const { currency } = useProject();
+  if (days.length === 0) return null;
+  const compact = new Intl.NumberFormat(navigator.language, {
+    notation: 'compact',
+    maximumSignificantDigits: 3,
+  });
+  return (
+    <AreaChart
+      h={260}
+      data={dailyTotals(days).map(({ date, toDate }) => ({ day: format.date(date), toDate }))}
+      dataKey="day"
+      series={[{ name: 'toDate', label: t('ledger.toDate'), color: 'indigo.6' }]}
+      curveType="linear"
+      withDots={false}
+      textColor="dimmed"
+      gridColor="gray.3"
+      valueFormatter={(amount) => format.money(amount, currency)}
+      xAxisProps={{ minTickGap: 48 }}
+      yAxisProps={{
+        width: 56,
+        tickFormatter: (amount: number) => compact.format(toMajorUnits(amount, currency)),
+      }}
+      areaChartProps={{ title: t('ledger.chart') }}
+    />
+  );
+}

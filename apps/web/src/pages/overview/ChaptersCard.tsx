@@ -1,0 +1,38 @@
+import { chapterPath } from '@progress/domain';
+import { useRouteQuery } from '../../api/hooks';
+import { useProject } from '../../app/context';
+import { Loaded } from '../../components/Loaded';
+import { SectionCard } from '../../components/SectionCard';
+import { useText } from '../../i18n';
+import { filtered } from './filtered';
+import { GrowingList } from './GrowingList';
+import { mainChapters } from './mainChapters';
+import { StandingRow } from './StandingRow';
+
+export function ChaptersCard({ propertyId }: { propertyId: string | undefined }) {
+  const t = useText();
+  const { id: projectId } = useProject();
+  const query = useRouteQuery('listChapters', { params: { projectId }, query: { propertyId } });
+  const budget = `/projects/${projectId}/budget`;
+  return (
+    <SectionCard
+      title={t('progress.byChapter')}
+      more={{ to: filtered(budget, { property: propertyId }), label: t('progress.allItems') }}
+    >
+      <Loaded query={query}>
+        {(chapters) => (
+          <GrowingList rows={mainChapters(chapters)} empty={t('progress.noBudget')}>
+            {(total) => (
+              <StandingRow
+                key={total.chapter}
+                to={filtered(budget, { property: propertyId, chapter: total.chapter })}
+                title={chapterPath(total.chapter).at(-1) ?? t('terms.noChapter')}
+                standing={total}
+              />
+            )}
+          </GrowingList>
+        )}
+      </Loaded>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,111 @@
+import { Button, Card, Checkbox, Chip, Group, Stack } from '@mantine/core';
+import { Download, Printer } from 'react-feather';
+import { routeAddress } from '../../api/callRoute';
+import { useRouteQuery } from '../../api/hooks';
+import { useProject } from '../../app/context';
+import { isBackwards, SELECTION_FILTERS, selectionQuery } from '../../components/filters/selection';
+import { SelectionFields } from '../../components/filters/SelectionFields';
+import { useAddressFilters } from '../../components/filters/useAddressFilters';
+import { Loaded } from '../../components/Loaded';
+import { PageHeader } from '../../components/PageHeader';
+import { useLanguage, useText } from '../../i18n';
+import { monthPeriod } from './periods';
+import { PhotoAnnex, useAnnexPhotos } from './PhotoAnnex';
+import { ReportSheet } from './ReportSheet';
+
+/** Above this many items the report opens on the lines that moved, which is what gets paid. */
+const SHORT_BUDGET = 1_000;
+
+export default function ReportPage() {
+  const t = useText();
+  const language = useLanguage();
+  const project = useProject();
+  const [filters, changeFilters] = useAddressFilters([...SELECTION_FILTERS, 'movedOnly', 'annex']);
+  const presets = [
+    { label: t('report.thisMonth'), period: monthPeriod(project.timeZone, 0) },
+    { label: t('report.lastMonth'), period: monthPeriod(project.timeZone, -1) },
+    { label: t('report.allTime'), period: { from: '', to: '' } },
+  ];
+  const dated = filters.from !== undefined || filters.to !== undefined;
+  const period = dated
+    ? { from: filters.from ?? '', to: filters.to ?? '' }
+    : monthPeriod(project.timeZone, 0);
+  const selection = selectionQuery({ ...filters, ...period });
+  const valid = !isBackwards(selection);
+  const movedOnly = filters.movedOnly ? filters.movedOnly === 'true' : project.itemCount > SHORT_BUDGET;
+  const withAnnex = filters.annex === 'true';
+
+  const params = { projectId: project.id };
+  const query = { ...selection, movedOnly: movedOnly ? 'true' : 'false' } as const;
+  const report = useRouteQuery('getReport', { params, query }, { enabled: valid });
+  const annex = useAnnexPhotos(selection, valid && withAnnex);
+  const workbook = routeAddress('getReport', { params, query: { ...query, format: 'xlsx', language } });
+
+  return (
+    <>
+      <Stack className="no-print">
+        <PageHeader order={2} title={t('report.title')} hint={t('report.hint', { zone: project.timeZone })}>
+          {valid && (
+            <>
+              <Button
+                variant="default"
+                leftSection={<Printer size={16} aria-hidden />}
+                disabled={!report.data || (withAnnex && annex.isFetching)}
+                onClick={() => window.print()}
+              >
+                {t('report.print')}
+              </Button>
+              <Button component="a" href={workbook} download leftSection={<Download size={16} aria-hidden />}>
+                {t('report.download')}
+              </Button>
+            </>
+          )}
+        </PageHeader>
+        <Card>
+          <Stack gap="sm">
+            <Group gap={6} role="radiogroup" aria-label={t('report.period')}>
+              {presets.map((preset) => (
+                <Chip
+                  key={preset.label}
+                  type="radio"
+                  name="period"
+                  size="md"
+                  checked={preset.period.from === period.from && preset.period.to === period.to}
+                  onChange={() => changeFilters(preset.period)}
+                >
+                  {preset.label}
+                </Chip>
+              ))}
+            </Group>
+            <SelectionFields
+              project={project}
+              selection={selection}
+              onChange={(changes) => changeFilters({ ...period, ...changes })}
+              withCapturer
+            />
+            <Group mt={4}>
+              <Checkbox
+                label={t('report.movedOnly')}
+                checked={movedOnly}
+                onChange={() => changeFilters({ movedOnly: String(!movedOnly) })}
+              />
+              <Checkbox
+                label={t('report.withAnnex')}
+                checked={withAnnex}
+                onChange={() => changeFilters({ annex: withAnnex ? null : 'true' })}
+              />
+            </Group>
+          </Stack>
+        </Card>
+      </Stack>
+      {valid && (
+        <Loaded query={report}>
+          {(loaded) => (
+            <ReportSheet key={workbook} report={loaded} selection={selection} movedOnly={movedOnly} />
+          )}
+        </Loaded>
+      )}
+      {valid && withAnnex && <PhotoAnnex query={annex} />}
+    </>
+  );
+}
