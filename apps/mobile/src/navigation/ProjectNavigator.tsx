@@ -30,7 +30,7 @@ export function ProjectNavigator({ route }: ScreenProps<'ProjectDetail'>) {
         tabBar={(props) => <ProjectTabBar {...props} />}
         screenOptions={({ route: tab, navigation }) => {
           const { routes, index } = navigation.getState();
-          // The tabs let the backdrop through, so those behind must not be drawn.
+          // The tabs let the backdrop through, and a browser would go on drawing those behind.
           const sceneStyle = routes[index]?.key === tab.key ? styles.current : styles.behind;
           return { headerShown: false, tabBarPosition: 'top', sceneStyle };
         }}
@@ -64,5 +64,5 @@ export function ProjectNavigator({ route }: ScreenProps<'ProjectDetail'>) {
 
 const styles = StyleSheet.create({
   current: { backgroundColor: 'transparent' },
-  behind: { display: 'none' },
+  behind: { visibility: 'hidden' },
 });
