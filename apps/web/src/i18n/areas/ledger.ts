@@ -2,7 +2,7 @@ import { defineArea } from '../defineArea';
 
 export const ledger = defineArea(
   {
-    pageTitle: 'Executed budget',
+    executedBudget: 'Executed budget',
     chart: 'Executed amount over time',
     toDate: 'Executed to date',
     title: 'Ledger',
@@ -22,7 +22,7 @@ export const ledger = defineArea(
     emptyHint: 'Each approved entry adds a row here with the amount that it executed.',
   },
   {
-    pageTitle: 'Presupuesto ejecutado',
+    executedBudget: 'Presupuesto ejecutado',
     chart: 'Importe ejecutado a lo largo del tiempo',
     toDate: 'Ejecutado acumulado',
     title: 'Movimientos',

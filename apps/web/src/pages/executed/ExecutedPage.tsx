@@ -31,7 +31,7 @@ export default function ExecutedPage() {
   const narrowed = Object.values(selection).some(Boolean);
   return (
     <>
-      <PageHeader order={2} title={t('ledger.pageTitle')} />
+      <PageHeader order={2} title={t('ledger.executedBudget')} />
       <Card>
         <Stack>
           <BudgetFigures
