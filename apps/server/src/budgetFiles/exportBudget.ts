@@ -1,4 +1,3 @@
-import { utils, write } from '@e965/xlsx';
 import { toMajorUnits } from '@progress/domain';
 import { liveLines } from '../budgets/lineRows';
 import { listModels } from '../budgets/models';
@@ -9,6 +8,7 @@ import { readProject } from '../projects/openProject';
 import { sortedBy } from '../projects/ordering';
 import { readSnapshot } from '../projects/projectLock';
 import { liveProperties } from '../projects/propertyRows';
+import { moneyCells, toWorkbook, type Column } from '../reports/sheet';
 import { MODE_NAMES } from './modes';
 import { LOT_SHEET_NAMES } from './sheets/readWorkbook';
 
@@ -63,10 +63,11 @@ async function readBudget(db: Database, projectId: string) {
   };
 }
 
-/** Strings become text cells, so a description such as =1+1 is never a formula. */
-function sheetOf(rows: (string | number | null | undefined)[][], widths: number[]) {
-  return { ...utils.aoa_to_sheet(rows, { dense: true }), '!cols': widths.map((wch) => ({ wch })) };
-}
+const LINE_WIDTHS = [12, 18, 32, 12, 60, 16, 8, 12, 16, 16];
+const LOT_WIDTHS = [14, 12, 40, 20];
+
+const columnsOf = (titles: string[], widths: number[], formats: Record<number, string> = {}): Column[] =>
+  titles.map((title, at) => ({ title, width: widths[at], numFmt: formats[at] }));
 
 export async function exportBudget({ storage, projectId, language }: ExportJob): Promise<Buffer> {
   const db = await connect(storage);
@@ -74,15 +75,17 @@ export async function exportBudget({ storage, projectId, language }: ExportJob):
     readBudget(trx, projectId),
   ).finally(() => db.destroy());
   const words = WORDS[language];
+  const { priceFormat, amountFormat } = moneyCells(project.currency);
   const money = (minor: number) => toMajorUnits(minor, project.currency);
-  const nameOf = new Map<string | null, string>([
+  const names = new Map<string | null, string>([
     ...lots.map(({ id, code }) => [id, code] as const),
     ...models.map(({ id, name }) => [id, name] as const),
   ]);
+  const nameOf = (id: string | null) => names.get(id) ?? null;
 
-  const lineRows = lines.map((line) => [
-    nameOf.get(line.propertyId),
-    nameOf.get(line.modelId),
+  const rows = lines.map((line) => [
+    nameOf(line.propertyId),
+    nameOf(line.modelId),
     line.chapter,
     line.code,
     line.description,
@@ -92,35 +95,24 @@ export async function exportBudget({ storage, projectId, language }: ExportJob):
     money(line.unitPrice),
     money(line.amount),
   ]);
-  const total = [
-    null,
-    null,
-    null,
-    null,
-    'Total',
-    null,
-    null,
-    null,
-    null,
-    money(sumOf(lines, (line) => line.amount)),
-  ];
-  const lotRows = sortedBy(lots, (lot) => lot.sortKey).map((lot) => [
-    lot.code,
-    lot.block,
-    lot.description,
-    nameOf.get(lot.modelId),
-  ]);
-
-  const book = utils.book_new(
-    sheetOf([words.lines, ...lineRows, total], [12, 18, 32, 12, 60, 16, 8, 12, 16, 16]),
-    words.budget,
-  );
-  if (lots.length > 0) {
-    utils.book_append_sheet(
-      book,
-      sheetOf([words.lots, ...lotRows], [14, 12, 40, 20]),
-      LOT_SHEET_NAMES[language],
-    );
-  }
-  return write(book, { type: 'buffer', bookType: 'xlsx', compression: true }) as Buffer;
+  const total = money(sumOf(lines, (line) => line.amount));
+  const budget = {
+    name: words.budget,
+    heading: [project.name],
+    columns: columnsOf(words.lines, LINE_WIDTHS, { 8: priceFormat, 9: amountFormat }),
+    rows: [...rows, [null, null, null, null, 'Total', null, null, null, null, total]],
+    boldRows: [rows.length],
+  };
+  const properties = {
+    name: LOT_SHEET_NAMES[language],
+    heading: [project.name],
+    columns: columnsOf(words.lots, LOT_WIDTHS),
+    rows: sortedBy(lots, (lot) => lot.sortKey).map((lot) => [
+      lot.code,
+      lot.block,
+      lot.description,
+      nameOf(lot.modelId),
+    ]),
+  };
+  return toWorkbook(lots.length > 0 ? [budget, properties] : [budget]);
 }

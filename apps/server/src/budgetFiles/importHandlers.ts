@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Handlers } from '../http/handler';
 import { runJob } from '../jobs/runJob';
 import { readProject, writeOpenProject } from '../projects/openProject';
+import { offerWorkbook } from '../reports/download';
 import { Owners } from './revision/owners';
 
 export const importHandlers = {
@@ -34,11 +35,7 @@ export const importHandlers = {
   async exportBudget({ query: { language }, scope: { projectId }, reply }, { db, storage }) {
     const { name } = await readProject(db, projectId);
     const workbook = await runJob('exportBudget', { storage, projectId, language });
-    reply.type('application/vnd.openxmlformats-officedocument.spreadsheetml.sheet');
-    reply.header(
-      'Content-Disposition',
-      `attachment; filename*=UTF-8''${encodeURIComponent(name.replace(/[^\p{L}\p{N}]+/gu, ' ').trim())}.xlsx`,
-    );
+    offerWorkbook(reply, [name]);
     return workbook;
   },
 } satisfies Partial<Handlers>;

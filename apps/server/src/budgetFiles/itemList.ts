@@ -18,8 +18,11 @@ interface Found {
   modelName?: string;
 }
 
+const SCALE = 10 ** LIMITS.decimalPlaces;
 const allowedDecimals = (value: number) =>
-  Number.isInteger(value) ? value : new Big(value).round(LIMITS.decimalPlaces, Big.roundHalfUp).toNumber();
+  Math.round(value * SCALE) / SCALE === value
+    ? value
+    : new Big(value).round(LIMITS.decimalPlaces, Big.roundHalfUp).toNumber();
 const short = (text: string) => shorten(text, LIMITS.shortText);
 
 /** Gathers what a reader finds, so that every item is one that a budget accepts and every other row is accounted for. */

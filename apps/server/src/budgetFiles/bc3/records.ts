@@ -37,7 +37,7 @@ const CERTIFICATE = '3';
 
 const subfields = (field = '') => field.split('\\').map((value) => value.trim());
 const bareCode = (code: string) => code.replace(/#{1,2}$/, '').trim();
-const prose = (field = '') => cellText(textCell(field.replace(/\s+/g, ' ')));
+const prose = (field = '') => cellText(textCell(field.replace(/\s{2,}|[^\S ]/g, ' ')));
 
 function numberIn(text: string | undefined, whenEmpty: number): number {
   if (!text) return whenEmpty;
@@ -67,8 +67,16 @@ export function readRecords(bytes: Buffer): Database {
   function concept(marked = ''): Concept {
     const code = prose(bareCode(marked));
     const known = database.concepts.get(code) ?? {
-      ...{ code, marks: 0, defined: false, unit: '', summary: '', text: '', price: 0 },
-      ...{ isResource: false, measured: false, parts: [] },
+      code,
+      marks: 0,
+      defined: false,
+      unit: '',
+      summary: '',
+      text: '',
+      price: 0,
+      isResource: false,
+      measured: false,
+      parts: [],
     };
     known.marks = Math.max(known.marks, /#{0,2}$/.exec(marked)?.[0].length ?? 0);
     database.concepts.set(code, known);
@@ -102,7 +110,7 @@ export function readRecords(bytes: Buffer): Database {
         fields.map((field) => field.replace(/[\r\n]/g, '')),
         line,
       );
-      for (const part of listed) own.parts.push({ ...part, code: concept(part.code).code });
+      for (const part of listed) own.parts.push(Object.assign(part, { code: concept(part.code).code }));
     }
     if (type === 'T' && codes[0]) concept(codes[0]).text = prose(fields[2]);
     if (type === 'M' && codes[0] && codes[1]) concept(codes[0]).measured = true;

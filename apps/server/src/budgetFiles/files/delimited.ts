@@ -3,13 +3,15 @@ import Papa from 'papaparse';
 import { textCell, type Sheet } from './cells';
 import { unreadable } from './refusals';
 
-/** The comma comes last, because it is also a decimal mark and common in descriptions. */
+const DELIMITERS = ['\t', ';', '|', ','];
+
+/** The one that splits the most rows. The comma counts for less, because it is also a decimal mark and common in descriptions. */
 function findDelimiter(text: string): string {
   const start = text.slice(0, 100_000);
   const rowsSplitBy = (delimiter: string) =>
     Papa.parse<string[]>(start, { delimiter, newline: '\n' }).data.filter((row) => row.length > 1).length;
-  const byComma = rowsSplitBy(',');
-  return ['\t', ';', '|'].find((delimiter) => rowsSplitBy(delimiter) > byComma * 0.6) ?? ',';
+  const scores = DELIMITERS.map((delimiter) => rowsSplitBy(delimiter) * (delimiter === ',' ? 0.6 : 1));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
 /** Spreadsheets keep a code as text by writing ="007". */

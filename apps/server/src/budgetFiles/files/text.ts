@@ -12,6 +12,8 @@ export function decodeText(bytes: Buffer, codePage: 'cp1252' | 'cp850'): string 
 
 const windowsByte = (character: string) => iconv.encode(character, character > 'ÿ' ? 'cp1252' : 'latin1');
 
-/** Budgets that passed through the wrong editor were saved with "Ã³" where they meant "ó". */
+/** Budgets that passed through the wrong editor were saved with "Ã³" for "ó", or a control code for "”". */
 export const mendAccents = (text: string): string =>
-  text.replace(/[ÂÃ][\x80-\xbf‰‘“šœ˜]/g, (pair) => Buffer.concat([...pair].map(windowsByte)).toString());
+  text.replace(/[ÂÃ][\x80-\xbf‰‘“šœ˜]|[\x80-\x9f]/g, (garbled) =>
+    iconv.decode(Buffer.concat([...garbled].map(windowsByte)), garbled.length > 1 ? 'utf8' : 'cp1252'),
+  );

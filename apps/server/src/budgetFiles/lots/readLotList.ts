@@ -79,7 +79,7 @@ export function readLotSheet(sheet: Sheet, choices: TableChoices<LotColumn>) {
     if (isBlank(cells) || row === header.row) return [];
     if (row < header.row) return skip(row, 'title');
     if (repeatsHeader(cells, header)) return skip(row, 'heading');
-    if (!text('code')) return skip(row, 'no_code');
+    if (!/[\p{L}\p{N}]/u.test(text('code'))) return skip(row, 'no_code');
     if (/^(sub ?)?total(es|s)?\b/i.test(text('code'))) return skip(row, 'subtotal');
     return {
       row,

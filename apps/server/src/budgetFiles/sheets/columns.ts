@@ -57,6 +57,10 @@ export function columnsByHeading(header: Header, sample: Row[]): Columns {
   Object.assign(columns, multiplyingColumns(sample, figures));
   for (const part of ['quantity', 'unitPrice', 'amount'] as const) take(part, figures[part]);
 
+  // With nothing to multiply it by, a price is the row's amount.
+  if ((columns.quantity ?? columns.amount) === undefined)
+    [columns.amount, columns.unitPrice] = [columns.unitPrice, undefined];
+
   const loose = columnsNamed(header.headings, [LOOSE_HEADING]);
   const coded = (column: number) => mostly(texts(column), looksLikeCode);
   take('description', [

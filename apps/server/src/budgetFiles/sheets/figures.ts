@@ -14,7 +14,9 @@ const LONGEST = 40;
 
 function readText(text: string): Readings {
   if (text.length > LONGEST) return {};
+  if (/^\d+\.\d\d?$/.test(text)) return { point: Number(text), comma: undefined };
   const bare = text
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[−–—]/g, '-')
     .replace(/^'/, '')
     .replace(BEFORE, '$1')

@@ -37,41 +37,22 @@ function isInSequence(row: RoledRow, previous?: RoledRow, next?: RoledRow): bool
   return follows(row.code, previous.code) && (isFollowed || !isLine(next));
 }
 
-function readsAsProse(row: RoledRow, previous: RoledRow | undefined): boolean {
+function readsAsProse(row: RoledRow, previous: RoledRow | undefined, chaptersHaveCodes: boolean): boolean {
   const text = labelsOf(row).join(' ');
   if (/^(notas?|notes?|observaciones|incluye|includes?)\b/i.test(text)) return true;
   if (row.code && row.description) return false;
+  // A long description may run on into the rows below its item.
+  const isLowerCase = (words = '') => /^\p{Ll}/u.test(words);
+  const runsOn =
+    chaptersHaveCodes ||
+    (isLowerCase(text) && (previous?.role === 'note' || !isLowerCase(previous?.description)));
+  if (!row.code && runsOn && (previous?.role === 'item' || previous?.role === 'note')) return true;
   const isSentence = text.length > 60 && text !== text.toUpperCase() && /[.,;]$/.test(text);
   return text.length > LONGEST_TITLE || (isSentence && previous?.role !== 'subtotal');
 }
 
-/** Everything under the sum that follows the last measured item is a sum, a surcharge or a remark. */
-function markFooter(rows: RoledRow[]): void {
-  const isSurcharge = (row: RoledRow) => !row.unit && isLabelled(row, MARKUP_LABEL);
-  const lastItem = rows.findLastIndex((row) => row.role === 'item' && !isSurcharge(row));
-  const start = rows.findIndex((row, at) => at > lastItem && row.role === 'subtotal');
-  if (lastItem < 0 || start < 0) return;
-  const footer = rows.slice(start);
-  // A last chapter of lump sums has its own heading and its own sum.
-  const startsChapter = (row: RoledRow, at: number) =>
-    row.role === 'open' &&
-    !row.amount &&
-    !isSurcharge(row) &&
-    footer[at + 1]?.role === 'open' &&
-    Boolean(footer[at + 1]?.amount) &&
-    !isSurcharge(footer[at + 1] ?? row);
-  let inChapter = false;
-  footer.forEach((row, at) => {
-    inChapter = row.role !== 'subtotal' && (inChapter || startsChapter(row, at));
-    if (inChapter || row.role === 'subtotal' || row.role === 'ambiguous_number') return;
-    if (row.role === 'open' && labelsOf(row).length === 0) row.role = 'subtotal';
-    else if (row.role === 'open' || !row.unit) row.role = worthOf(row) || row.hasRate ? 'markup' : 'note';
-  });
-}
-
 /** Decides whether each bare label is a chapter, a lump sum, a sum or a remark. */
 export function settleOpenRows(rows: RoledRow[], { declaresKinds }: { declaresKinds: boolean }): void {
-  markFooter(rows);
   const hasMeasuredItems = rows.some((row) => row.role === 'item');
   const counts = (row: RoledRow) =>
     row.role === 'item' || (!hasMeasuredItems && row.role === 'open' && Boolean(row.amount));
@@ -83,14 +64,19 @@ export function settleOpenRows(rows: RoledRow[], { declaresKinds }: { declaresKi
     row.role === 'open' && row.amount && labelsOf(row).length > 0 ? heads(row, at) : [],
   );
   const chaptersCarrySums = hasMeasuredItems && withAmounts.filter(Boolean).length * 2 > withAmounts.length;
+  const chaptersHaveCodes = rows.some(
+    (row, at) => row.role !== 'item' && row.description && isUnder(rows[at + 1]?.code ?? '', row.code),
+  );
+  const titles = new Set<string>();
 
   function settled(row: RoledRow, at: number): Role {
     const [previous, next] = [rows[at - 1], rows[at + 1]];
     if (labelsOf(row).length === 0) return row.amount === undefined ? 'note' : 'subtotal';
     if (declaresKinds) return row.amount ? 'subtotal' : 'note';
     if (isUnder(next?.code ?? '', row.code)) return 'chapter';
+    if (titles.has(row.description) && sumsRun(rows, at, -1, 1, counts)) return 'subtotal';
     if (isInSequence(row, previous, next) && !heads(row, at)) return row.amount ? 'item' : 'no_price';
-    if (!row.amount) return readsAsProse(row, previous) ? 'note' : 'chapter';
+    if (!row.amount) return readsAsProse(row, previous, chaptersHaveCodes) ? 'note' : 'chapter';
     if (heads(row, at)) return 'chapter';
     const saysTotal = isLabelled(row, /\btotal\b/);
     if (saysTotal && hasMeasuredItems && !row.code) return 'subtotal';
@@ -103,6 +89,7 @@ export function settleOpenRows(rows: RoledRow[], { declaresKinds }: { declaresKi
   }
   rows.forEach((row, at) => {
     if (row.role === 'open') row.role = settled(row, at);
+    if (row.role === 'chapter' && row.description) titles.add(row.description);
   });
 }
 

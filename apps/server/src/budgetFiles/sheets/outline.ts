@@ -1,4 +1,4 @@
-import { codeShape, isUnder } from './codes';
+import { codeShape, follows, isUnder } from './codes';
 import { labelsOf } from './rowFacts';
 import type { RoledRow } from './rowRoles';
 
@@ -26,6 +26,7 @@ function titleOf(row: RoledRow): { code: string; title: string } {
 /** Follows a sheet's headings down the page, and knows which chapters each row is in. */
 export class Outline {
   private open: OpenChapter[] = [];
+  private lastCode = '';
   private readonly lastClosing = new Map<string, number>();
   private readonly used = new Set<RoledRow>();
 
@@ -47,13 +48,23 @@ export class Outline {
   }
 
   /** Where an item stands. A chapter's own quantity, as "4 identical floors", multiplies what is in it. */
-  place(): { titles: string[]; times: number[] } {
+  place({ code }: RoledRow): { titles: string[]; times: number[] } {
+    // Item 2, after 1.1 and 1.2, stands beside chapter 1 and not in it.
+    const beside = this.open.findIndex(
+      (chapter) =>
+        !chapter.awaitsClosing &&
+        code.length < this.lastCode.length &&
+        isUnder(this.lastCode, chapter.code) &&
+        follows(code, chapter.code),
+    );
+    if (beside >= 0) this.open.length = beside;
+    this.lastCode = code;
     for (const chapter of this.open) {
       this.used.add(chapter.row);
     }
     return {
       titles: this.open.map(({ title }) => title),
-      times: this.open.map(({ row }) => (row.unitPrice === undefined ? 1 : (row.quantity ?? 1))),
+      times: this.open.map(({ row }) => (row.unitPrice ? (row.quantity ?? 1) : 1)),
     };
   }
 

@@ -5,6 +5,7 @@ import { findHeader, NO_HEADER, sampleRows, type Header } from '../tables/header
 import { columnsByContent, columnsByHeading, type Columns } from './columns';
 import { findDecimalMark } from './decimalMark';
 import { isAmbiguous } from './figures';
+import { markFooter } from './footer';
 import { settleOpenRows } from './openRows';
 import { rowFacts, tableRows, type TableRow } from './rowFacts';
 import { ownRole, type RoledRow } from './rowRoles';
@@ -63,6 +64,7 @@ export function readSheet(sheet: Sheet, choices: Choices): SheetReading {
   const rows = facts.map((row, at): RoledRow =>
     Object.assign(row, { role: ownRole(row, facts[at + 1], layout) }),
   );
+  markFooter(rows);
   settleOpenRows(rows, { declaresKinds: columns.kind !== undefined });
 
   const list = new ItemList(choices.currency);

@@ -17,10 +17,12 @@ export interface TableRow {
   figures: RowFigures;
 }
 
-export interface RowFacts extends TableRow {
+export interface RowFacts extends Omit<TableRow, 'figureCells' | 'figures'> {
   quantity?: number;
   unitPrice?: number;
   amount?: number;
+  /** The last column that the table uses. Remarks stand beyond it. */
+  lastColumn: number;
   kind: string;
   mode?: ProgressMode;
   hasRate: boolean;
@@ -61,10 +63,15 @@ export function rowFacts(row: TableRow, columns: Columns, mark: DecimalMark | nu
     (amountCell !== undefined && amount === undefined && !isPriced);
   const ambiguous = !mark && row.figures.some(isAmbiguous);
   return {
-    ...row,
+    row: row.row,
+    cells: row.cells,
+    code: row.code,
+    description: row.description,
+    unit: row.unit,
     quantity,
     unitPrice,
     amount,
+    lastColumn: Math.max(columns.description ?? 0, columns.unitPrice ?? 0, columns.amount ?? 0),
     kind: columns.kind === undefined ? '' : wordsOf(cellText(row.cells[columns.kind])),
     mode: modeNamed(cellText(cellAt(row.cells, columns.mode))),
     hasRate: row.unit === '%' || isRate(quantityCell) || isRate(priceCell),
@@ -73,8 +80,10 @@ export function rowFacts(row: TableRow, columns: Columns, mark: DecimalMark | nu
 }
 
 /** A row's words, in whichever columns they stand. */
-export const labelsOf = ({ cells }: TableRow): string[] =>
-  cells.filter((cell): cell is string => typeof cell === 'string' && !isFigure(cell) && !isRate(cell));
+export const labelsOf = ({ cells, description, lastColumn }: RowFacts): string[] =>
+  (description ? cells.slice(0, lastColumn + 1) : cells).filter(
+    (cell): cell is string => typeof cell === 'string' && !isFigure(cell) && !isRate(cell),
+  );
 
 export const worthOf = ({ quantity, unitPrice, amount }: RowFacts): number =>
   amount ?? (quantity ?? 1) * (unitPrice ?? 0);

@@ -5,7 +5,7 @@ import { repeatsHeader, type Header } from '../tables/header';
 import { isUnder } from './codes';
 import type { Columns } from './columns';
 import { isFigure } from './figures';
-import { labelsOf, type RowFacts } from './rowFacts';
+import { labelsOf, worthOf, type RowFacts } from './rowFacts';
 import {
   CHAPTER_KIND,
   DIRECT_TOTAL,
@@ -37,17 +37,23 @@ function spillsOver({ cells }: RowFacts, { sheet, header }: Layout): boolean {
 /** A row with no unit may be a sum or a surcharge, whatever figures it carries. */
 function summaryRole(row: RowFacts, next: RowFacts | undefined, { columns }: Layout): Role | undefined {
   const isPriced = row.quantity !== undefined && row.unitPrice !== undefined;
-  if (isPriced && next && isUnder(next.code, row.code) && row.quantity === 1) return 'chapter';
+  if (row.quantity === 1 && next && isUnder(next.code, row.code)) return 'chapter';
   if (isPriced && row.code && row.description) return undefined;
   if (isPriced && columns.kind !== undefined && !row.kind) return 'subtotal';
   // "Total station survey" is an item when it has a quantity and a price.
   const isLongLabel = isPriced && row.description.split(' ').length > 2;
   if (!isLongLabel && isLabelled(row, TOTAL_LABEL, DIRECT_TOTAL)) return 'subtotal';
-  return row.hasRate || (!isLongLabel && isLabelled(row, TAX_LABEL)) ? 'markup' : undefined;
+  return row.hasRate || (!isLongLabel && worthOf(row) !== 0 && isLabelled(row, TAX_LABEL))
+    ? 'markup'
+    : undefined;
 }
 
 function pricedRole(row: RowFacts, { columns }: Layout): RoledRow['role'] {
   const { quantity, unitPrice, amount, unit } = row;
+  // Formulas copied down a sheet put zeros beside its headings.
+  const isEmpty = (figure?: number) => figure === undefined || (figure === 0 && columns.unit !== undefined);
+  if (!unit && isEmpty(quantity) && isEmpty(unitPrice) && !row.mode && !ITEM_KIND.test(row.kind))
+    return 'open';
   if (quantity !== undefined && unitPrice !== undefined) return 'item';
   if (quantity !== undefined) {
     const isFree = amount === 0 && columns.unitPrice === undefined;
@@ -57,8 +63,7 @@ function pricedRole(row: RowFacts, { columns }: Layout): RoledRow['role'] {
     const isWhole = columns.quantity === undefined || isLumpSumUnit(unit);
     return isWhole || (amount && unitPrice) ? 'item' : 'no_quantity';
   }
-  if (unit || ITEM_KIND.test(row.kind)) return amount ? 'item' : 'no_price';
-  return 'open';
+  return amount ? 'item' : 'no_price';
 }
 
 /** What a row is, as far as its own cells tell. */

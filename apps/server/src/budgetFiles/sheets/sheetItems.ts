@@ -49,7 +49,7 @@ export function collectItems(rows: RoledRow[], columns: Columns, list: ItemList)
     if (row.role === 'subtotal') outline.close(row);
     if (row.role !== 'item') return;
 
-    const { titles, times } = outline.place();
+    const { titles, times } = outline.place(row);
     const { quantity, unitPrice, notice } = pricingOf(row, columns);
     const multiples = times.filter((factor) => factor !== 1);
     const item = list.add({

@@ -23,16 +23,14 @@ export function findStatedTotal(rows: RoledRow[]): number | undefined {
   const below = (firstMarkup < 0 ? footer : footer.slice(0, firstMarkup)).filter(isSum);
   const above = rows.slice(0, Math.max(rows.findIndex(isItem), 0)).filter(isSum);
 
-  const total = sumOf(rows);
   const direct = below.findLast((row) => isLabelled(row, DIRECT_TOTAL));
-  const figures = (direct ? [direct] : [...below, ...above]).flatMap((row) => figureOf(row) ?? []);
-  const lastChapter = sumOf(
-    rows.slice(
-      rows.findLastIndex((row, at) => row.role === 'chapter' && at < rows.length - footer.length) + 1,
-    ),
-  );
-  return (
-    figures.find((figure) => isClose(figure, total)) ??
-    figures.filter((figure) => !isClose(figure, lastChapter)).toSorted((a, b) => b - a)[0]
-  );
+  if (direct) return figureOf(direct);
+
+  const figuresOf = (sums: RoledRow[]) => sums.flatMap((row) => figureOf(row) ?? []);
+  const total = sumOf(rows);
+  const agreeing = figuresOf([...footer.filter(isSum), ...above]).find((figure) => isClose(figure, total));
+  const body = rows.slice(0, rows.length - footer.length);
+  const lastChapter = sumOf(body.slice(body.findLastIndex((row) => row.role === 'chapter') + 1));
+  const others = figuresOf([...below, ...above]).filter((figure) => !isClose(figure, lastChapter));
+  return agreeing ?? others.toSorted((a, b) => b - a)[0];
 }

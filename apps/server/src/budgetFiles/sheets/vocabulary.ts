@@ -62,7 +62,7 @@ export const BUDGET_HEADINGS: Vocabulary<BudgetColumn> = {
   model: [MODEL_HEADING],
 };
 
-export const CHAPTER_KIND = /^(sub ?)?(capitulo|chapter|titulo|section|heading)$/;
+export const CHAPTER_KIND = /^(sub ?)?(capitulo|chapter|titulo|section|heading|agrupador|nivel \d)$/;
 export const ITEM_KIND = /^(partida|item|concepto)$/;
 export const RESOURCE_KIND = /^(material(es)?|mano de obra|maquinaria|otros|labou?r|equipment)$/;
 

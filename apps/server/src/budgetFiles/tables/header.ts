@@ -39,6 +39,16 @@ function stacked(upper: Row, lower: Row): string[] {
 /** A figure or a code such as A-1, which headings seldom are. */
 const holdsData = (row: Row) => row.some((cell) => /^\p{L}{0,3}[^\p{L}\d]{0,4}\d/u.test(cellText(cell)));
 
+/** How many parts a row of headings names, and as a fraction how many of them it names in the surest way. */
+function scoreOf(headings: string[], vocabulary: Vocabulary<string>): number {
+  const named = Object.values(vocabulary).map((patterns) => columnsNamed(headings, patterns));
+  const parts = Math.min(named.filter((columns) => columns.length > 0).length, new Set(named.flat()).size);
+  const sure = Object.values(vocabulary).filter(
+    (patterns) => columnsNamed(headings, patterns.slice(0, 1)).length > 0,
+  );
+  return parts + sure.length / 100;
+}
+
 /** The row near the top that names the most parts, or the row that the user chose. */
 export function findHeader(
   rows: Row[],
@@ -46,21 +56,16 @@ export function findHeader(
   { chosenRow, fewestParts }: { chosenRow?: number; fewestParts: number },
 ): Header {
   if (chosenRow === 0) return NO_HEADER;
-  const partsNamed = ({ headings }: Header) => {
-    const named = Object.values(vocabulary).map((patterns) => columnsNamed(headings, patterns));
-    return Math.min(named.filter((columns) => columns.length > 0).length, new Set(named.flat()).size);
-  };
-  const first = chosenRow ?? 1;
   let best = chosenRow ? { row: chosenRow, headings: headingsOf(rows[chosenRow - 1]) } : NO_HEADER;
-  let mostParts = fewestParts - 1;
-  for (let row = first; row <= (chosenRow ?? Math.min(rows.length, ROWS_SEARCHED)); row++) {
+  let bestScore = 0;
+  for (let row = chosenRow ?? 1; row <= (chosenRow ?? Math.min(rows.length, ROWS_SEARCHED)); row++) {
     const [above = [], own = []] = [rows[row - 2], rows[row - 1]];
     if (isBlank(own)) continue;
-    const candidates = [headingsOf(own), ...(holdsData(own) ? [] : [stacked(above, own)])];
-    for (const headings of candidates) {
-      const parts = partsNamed({ row, headings });
-      if (parts === fewestParts && holdsData(own)) continue;
-      if (parts > mostParts) [best, mostParts] = [{ row, headings }, parts];
+    const isDoubtful = holdsData(own);
+    for (const headings of isDoubtful ? [headingsOf(own)] : [headingsOf(own), stacked(above, own)]) {
+      const score = scoreOf(headings, vocabulary);
+      if (score > bestScore && score >= fewestParts + Number(isDoubtful))
+        [best, bestScore] = [{ row, headings }, score];
     }
   }
   return best;

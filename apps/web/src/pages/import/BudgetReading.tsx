@@ -3,7 +3,7 @@ import { Alert, Button, Collapse, Group, Radio, Stack, Text } from '@mantine/cor
 import { useState } from 'react';
 import { HelpCircle } from 'react-feather';
 import { useFormat, useText } from '../../i18n';
-import { ColumnPicker } from './ColumnPicker';
+import { columnLetter, ColumnPicker } from './ColumnPicker';
 import type { FilePreview } from './useFilePreview';
 
 interface Props {
@@ -16,8 +16,11 @@ const MARKS: DecimalMark[] = ['point', 'comma'];
 function Questions({ file, preview }: Props) {
   const t = useText();
   const format = useFormat();
-  // With no grouping, so that the answers cannot be misread in the way that the question was.
-  const plain = (value: number) => (Number.isInteger(value) ? String(value) : format.number(value));
+  const answer = (value: number, other: number) =>
+    // With no grouping, so that it cannot be misread in the way that the question was.
+    Math.abs(value) > Math.abs(other)
+      ? t('importing.question.thousands', { value: String(value) })
+      : t('importing.question.decimals', { value: format.number(value) });
   return preview.questions.map((question) => (
     <Alert key={question.about} color="yellow" icon={<HelpCircle size={18} />}>
       {question.about === 'columns' ? (
@@ -32,7 +35,7 @@ function Questions({ file, preview }: Props) {
                 variant="default"
                 onClick={() => file.choose({ ...file.choices, decimalMark })}
               >
-                {t(`importing.question.${decimalMark}`, { value: plain(question[decimalMark]) })}
+                {answer(question[decimalMark], question[decimalMark === 'point' ? 'comma' : 'point'])}
               </Button>
             ))}
           </Group>
@@ -46,23 +49,21 @@ function Questions({ file, preview }: Props) {
 export function BudgetReading({ file, preview }: Props) {
   const t = useText();
   const { table, questions } = preview;
-  const [isOpen, setOpen] = useState(
-    Boolean(table?.guessed) || questions.some(({ about }) => about === 'columns'),
-  );
+  const [isOpen, setOpen] = useState(questions.some(({ about }) => about === 'columns'));
   if (!table) return null;
 
-  const used = BUDGET_COLUMNS.flatMap(
-    (part) => table.choices.find(({ index }) => index === table.columns[part])?.heading || [],
-  );
+  const used = table.choices.flatMap(({ index, heading }) => {
+    const part = BUDGET_COLUMNS.find((name) => table.columns[name] === index);
+    return part ? heading || `${columnLetter(index)}: ${t(`importing.budgetColumn.${part}`)}` : [];
+  });
   return (
     <Stack gap="sm">
       <Questions file={file} preview={preview} />
       <Group justify="space-between" gap="xs">
         <Text size="sm" c="dimmed" flex="1 1 240px">
           {table.sheet && `${t('importing.table.readFrom', { sheet: table.sheet })} `}
-          {table.guessed
-            ? t('importing.table.guessed')
-            : used.length > 0 && t('importing.table.used', { headings: used.join(' · ') })}
+          {table.guessed && `${t('importing.table.guessed')} `}
+          {used.length > 0 && t('importing.table.used', { headings: used.join(' · ') })}
         </Text>
         <Button variant="default" size="xs" aria-expanded={isOpen} onClick={() => setOpen(!isOpen)}>
           {t('importing.table.change')}

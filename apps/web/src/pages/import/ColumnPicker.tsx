@@ -13,7 +13,7 @@ interface Props<Part extends string> {
 const HEADER_ROWS = Array.from({ length: 100 }, (_, index) => String(index + 1));
 
 /** A, B, … Z, AA, as a spreadsheet names them. */
-const columnLetter = (index: number): string =>
+export const columnLetter = (index: number): string =>
   (index >= 26 ? columnLetter(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
 
 /** Shows how a table was read, and lets the user say otherwise. */
@@ -35,7 +35,7 @@ export function ColumnPicker<Part extends string>({ table, parts, labelOf, file 
   }
 
   return (
-    <SimpleGrid cols={{ base: 1, xs: 2, md: 4 }} spacing="sm">
+    <SimpleGrid cols={{ base: 2, md: 4 }} spacing="sm">
       {table.sheets.length > 1 && (
         <NativeSelect
           label={t('importing.table.sheet')}

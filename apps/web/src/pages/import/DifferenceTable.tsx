@@ -17,7 +17,7 @@ function Term({ row: { before, after }, of }: { row: Difference; of: (line: Line
   return (
     <>
       {was !== is && was && (
-        <Text component="del" display="block" inherit c="dimmed">
+        <Text component="del" display="block" td="line-through" inherit c="dimmed">
           {was}
         </Text>
       )}

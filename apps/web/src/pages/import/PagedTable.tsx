@@ -16,7 +16,7 @@ interface Props<Row> {
   minWidth?: number;
 }
 
-const PAGE_ROWS = 25;
+const PAGE_ROWS = 10;
 
 /** A table of rows that are all at hand, however many. */
 export function PagedTable<Row>({ label, rows, columns, minWidth }: Props<Row>) {
