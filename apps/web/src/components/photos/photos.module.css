@@ -26,6 +26,18 @@
   gap: 4px;
 }
 
+/* On a narrow tile a label wraps, since a cut one cannot be read. */
+.corner.corner span {
+  height: auto;
+  min-height: 20px;
+  line-height: 1.2;
+  white-space: normal;
+}
+
+.corner svg {
+  display: none;
+}
+
 .frame {
   display: flex;
   flex-direction: column;

@@ -22,6 +22,6 @@ export function useQueue() {
     { query: { ...filters, status: status === 'all' ? undefined : status, order } },
     { enabled: !projectList.isPending },
   );
-  return { filters, changeFilters, status, projects, reviews, sessions };
+  return { ready: !projectList.isPending, filters, changeFilters, status, projects, reviews, sessions };
 }
 export type Queue = ReturnType<typeof useQueue>;

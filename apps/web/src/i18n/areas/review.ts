@@ -64,7 +64,7 @@ export const review = defineArea(
     },
     flagMeaning: {
       overlap:
-        "Another waiting session reports the same item. Check in the item's history that the work is not counted twice.",
+        "Another session reports the same item. Check in the item's history that the work is not counted twice.",
       gallery_photo:
         'A photo was attached on site from the gallery, so it may have been taken on another day.',
       reused_photo: 'The very same photo was sent in another session.',
@@ -215,7 +215,7 @@ export const review = defineArea(
     },
     flagMeaning: {
       overlap:
-        'Otra sesión pendiente reporta la misma partida. Comprueba en su historial que el trabajo no se cuente dos veces.',
+        'Otra sesión reporta la misma partida. Comprueba en su historial que el trabajo no se cuente dos veces.',
       gallery_photo: 'Una foto se adjuntó en la obra desde la galería, así que pudo tomarse otro día.',
       reused_photo: 'Esa misma foto se envió en otra sesión.',
       wrong_clock:

@@ -28,7 +28,7 @@ export function BeforeAndAfter({ events, onOpenPhoto }: Props) {
   ];
   return (
     <SectionCard title={t('progress.item.beforeAndAfter')}>
-      <SimpleGrid cols={2} spacing="sm" maw={860}>
+      <SimpleGrid cols={{ base: 2, md: 1 }} spacing="sm">
         {sides.map(({ photo, entry, sessionId, title }) => (
           <div key={photo.id}>
             <PhotoTile photo={{ id: photo.id, sessionId, title }} size="preview" onOpen={onOpenPhoto} />

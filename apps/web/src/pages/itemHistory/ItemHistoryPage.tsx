@@ -17,6 +17,7 @@ import { SectionCard } from '../../components/SectionCard';
 import { EntryPhotoViewer } from '../../components/sessions/EntryPhotoViewer';
 import { useFormat, useText } from '../../i18n';
 import { BeforeAndAfter } from './BeforeAndAfter';
+import classes from './itemHistory.module.css';
 import { ItemStep } from './ItemStep';
 
 const BULLETS = {
@@ -60,24 +61,26 @@ function Story({ events }: { events: ItemEvent[] }) {
     return <EmptyCard icon={Clock} title={t('progress.item.empty')} hint={t('progress.item.emptyHint')} />;
   return (
     <>
-      <BeforeAndAfter events={events} onOpenPhoto={setOpenPhotoId} />
-      <SectionCard title={t('progress.item.history')}>
-        <Timeline role="list" bulletSize={24} lineWidth={2} active={events.length} color="ink.2" maw={860}>
-          {events.map((event) => {
-            const { Glyph, color } = BULLETS[event.session.status];
-            const bullet = (
-              <ThemeIcon color={color} size={24} radius="xl">
-                <Glyph size={14} aria-hidden />
-              </ThemeIcon>
-            );
-            return (
-              <Timeline.Item key={event.entry.id} role="listitem" bullet={bullet}>
-                <ItemStep event={event} onOpenPhoto={setOpenPhotoId} />
-              </Timeline.Item>
-            );
-          })}
-        </Timeline>
-      </SectionCard>
+      <div className={classes.columns}>
+        <BeforeAndAfter events={events} onOpenPhoto={setOpenPhotoId} />
+        <SectionCard title={t('progress.item.history')}>
+          <Timeline role="list" bulletSize={24} lineWidth={2} active={events.length} color="ink.2">
+            {events.map((event) => {
+              const { Glyph, color } = BULLETS[event.session.status];
+              const bullet = (
+                <ThemeIcon color={color} size={24} radius="xl">
+                  <Glyph size={14} aria-hidden />
+                </ThemeIcon>
+              );
+              return (
+                <Timeline.Item key={event.entry.id} role="listitem" bullet={bullet}>
+                  <ItemStep event={event} onOpenPhoto={setOpenPhotoId} />
+                </Timeline.Item>
+              );
+            })}
+          </Timeline>
+        </SectionCard>
+      </div>
       <EntryPhotoViewer
         project={project}
         entries={events.map(({ session, entry }) => ({ sessionId: session.id, entry }))}

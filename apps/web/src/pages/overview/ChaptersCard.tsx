@@ -1,4 +1,4 @@
-import { chapterPath } from '@progress/domain';
+import { chapterTree, type ChapterBranch } from '@progress/domain';
 import { useRouteQuery } from '../../api/hooks';
 import { useProject } from '../../app/context';
 import { Loaded } from '../../components/Loaded';
@@ -6,8 +6,13 @@ import { SectionCard } from '../../components/SectionCard';
 import { useText } from '../../i18n';
 import { filtered } from './filtered';
 import { GrowingList } from './GrowingList';
-import { mainChapters } from './mainChapters';
 import { StandingRow } from './StandingRow';
+
+/** The outermost level that divides the budget, since many hang from one root chapter. */
+function mainChapters(branches: ChapterBranch[]): ChapterBranch[] {
+  const [only] = branches;
+  return branches.length === 1 && only?.children.length ? mainChapters(only.children) : branches;
+}
 
 export function ChaptersCard({ propertyId }: { propertyId: string | undefined }) {
   const t = useText();
@@ -21,12 +26,12 @@ export function ChaptersCard({ propertyId }: { propertyId: string | undefined })
     >
       <Loaded query={query}>
         {(chapters) => (
-          <GrowingList rows={mainChapters(chapters)} empty={t('progress.noBudget')}>
+          <GrowingList rows={mainChapters(chapterTree(chapters))} empty={t('progress.noBudget')}>
             {(total) => (
               <StandingRow
                 key={total.chapter}
                 to={filtered(budget, { property: propertyId, chapter: total.chapter })}
-                title={chapterPath(total.chapter).at(-1) ?? t('terms.noChapter')}
+                title={total.name || t('terms.noChapter')}
                 standing={total}
               />
             )}

@@ -19,7 +19,7 @@ export function StandingRow({ standing: { executedAmount, totalBudget }, warning
   const format = useFormat();
   const { currency } = useProject();
   const amounts = (
-    <Text size="xs" c="dimmed">
+    <Text size="xs" c="dimmed" w={{ base: '100%', xs: 'auto' }}>
       {t('progress.amountOf', {
         executed: format.money(executedAmount, currency),
         total: format.money(totalBudget, currency),

@@ -20,9 +20,8 @@ export function ReportTable({ rows, totals, currency }: Props) {
 
   const totalsRow = (key: string, name: string, figures: ReportFigures, className?: string) => (
     <tr key={key} className={className}>
-      <th scope="row" colSpan={2}>
-        {name}
-      </th>
+      <th scope="row">{name}</th>
+      <td />
       {FIGURES.map((figure) => (
         <td key={figure} data-figure={figure}>
           {format.money(figures[figure], currency)}

@@ -64,9 +64,22 @@
   font-weight: 700;
 }
 
+/* The names stay put while the figures scroll. */
+@media screen {
+  .table th:first-child {
+    position: sticky;
+    left: 0;
+    background: var(--mantine-color-white);
+  }
+
+  .table .chapter th {
+    background: inherit;
+  }
+}
+
 .photos {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(220px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(220px, 40%), 1fr));
   gap: var(--mantine-spacing-md);
   font-size: var(--mantine-font-size-xs);
 }

@@ -2,7 +2,7 @@ import { Button } from '@mantine/core';
 import { CheckCircle, Filter, Inbox } from 'react-feather';
 import { Link, useLocation } from 'react-router';
 import { EmptyCard } from '../../components/EmptyCard';
-import { Loaded } from '../../components/Loaded';
+import { Loaded, Waiting } from '../../components/Loaded';
 import { PageHeader } from '../../components/PageHeader';
 import { useQueue, type Queue } from '../../components/sessions/useQueue';
 import { ShowMore } from '../../components/ShowMore';
@@ -38,6 +38,7 @@ export default function ReviewQueuePage() {
   const queue = useQueue();
   const { search } = useLocation();
   const approval = useBulkApproval();
+  if (!queue.ready) return <Waiting />;
   return (
     <>
       <PageHeader
