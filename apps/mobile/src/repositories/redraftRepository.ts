@@ -5,6 +5,8 @@ import { findDraft, type DraftTools } from './draftRepository';
 import { reviewDraft, storeEstimates } from './finishRepository';
 import { readWholeSession, type WholeSession } from './sessionRepository';
 
+const NOT_UPLOADED = { uploadState: 'pending', remotePath: null } as const;
+
 /** The property's one draft cannot take the session in: adding or replacing a value unasked could pay it twice. */
 export class DraftConflictError extends Error {}
 
@@ -15,7 +17,7 @@ async function requireSession(tx: Transaction, sessionId: string, statuses: Whol
 }
 
 /** Makes a Ready session its property's draft, joined with the draft that is already there. */
-async function becomeDraft(tx: Transaction, session: WholeSession): Promise<string> {
+async function becomeDraft(tx: Transaction, session: WholeSession, newId: () => string): Promise<string> {
   const draft = await findDraft(tx, session);
   // The server tells a retry by its id, so a session that may have reached it keeps that id.
   const [kept, absorbed] = draft?.mayBeOnServer ? [draft, session] : [session, draft];
@@ -27,17 +29,25 @@ async function becomeDraft(tx: Transaction, session: WholeSession): Promise<stri
     const moving = eq(entries.sessionId, absorbed.id);
     const shared = await tx.$count(entries, and(moving, inArray(entries.budgetItemId, keptItems)));
     if (shared > 0 || absorbed.mayBeOnServer) throw new DraftConflictError();
-    // The server files an upload under its session's id.
-    await tx
-      .update(photos)
-      .set({ uploadState: 'pending', remotePath: null })
-      .where(inArray(photos.entryId, tx.select({ id: entries.id }).from(entries).where(moving)));
+    // The server ties an uploaded photo's id to its session.
+    const movingIds = tx.select({ id: entries.id }).from(entries).where(moving);
+    for (const { id } of await tx.select().from(photos).where(inArray(photos.entryId, movingIds))) {
+      await tx
+        .update(photos)
+        .set({ id: newId(), ...NOT_UPLOADED })
+        .where(eq(photos.id, id));
+    }
     await tx.update(entries).set({ sessionId: kept.id }).where(moving);
     await tx.delete(sessions).where(eq(sessions.id, absorbed.id));
   }
   await tx
     .update(sessions)
-    .set({ status: 'draft', finishedAt: null, problem: null })
+    .set({
+      status: 'draft',
+      finishedAt: null,
+      problem: null,
+      duplicatedFrom: session.duplicatedFrom ?? draft?.duplicatedFrom,
+    })
     .where(eq(sessions.id, kept.id));
   const review = await reviewDraft(tx, kept.id);
   if (review) await storeEstimates(tx, review);
@@ -45,10 +55,10 @@ async function becomeDraft(tx: Transaction, session: WholeSession): Promise<stri
 }
 
 /** Gives the id of the draft that now holds the session's entries. */
-export function reopenSession({ db }: DraftTools, sessionId: string): Promise<string> {
+export function reopenSession({ db, newId }: DraftTools, sessionId: string): Promise<string> {
   return db.write(['sessions', 'entries'], async (tx) => {
     const session = await requireSession(tx, sessionId, ['ready', 'draft']);
-    return session.status === 'draft' ? session.id : becomeDraft(tx, session);
+    return session.status === 'draft' ? session.id : becomeDraft(tx, session, newId);
   });
 }
 
@@ -70,22 +80,18 @@ export function copyRejectedSession({ db, newId }: DraftTools, rejectedId: strin
     });
     for (const { photos: entryPhotos, outdated, ...entry } of rejected.entries) {
       const entryId = newId();
-      await tx
-        .insert(entries)
-        .values({
-          ...entry,
-          id: entryId,
-          sessionId,
-          executedAmount: 0,
-          approvedValue: null,
-          superseded: false,
-        });
+      await tx.insert(entries).values({
+        ...entry,
+        id: entryId,
+        sessionId,
+        executedAmount: 0,
+        approvedValue: null,
+        superseded: false,
+      });
       for (const photo of entryPhotos.filter(({ localPath }) => localPath !== null)) {
-        await tx
-          .insert(photos)
-          .values({ ...photo, id: newId(), entryId, uploadState: 'pending', remotePath: null });
+        await tx.insert(photos).values({ ...photo, id: newId(), entryId, ...NOT_UPLOADED });
       }
     }
-    return becomeDraft(tx, await requireSession(tx, sessionId, ['ready']));
+    return becomeDraft(tx, await requireSession(tx, sessionId, ['ready']), newId);
   });
 }

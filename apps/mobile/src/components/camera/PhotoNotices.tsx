@@ -4,6 +4,9 @@ import { useText } from '@/i18n/useText';
 import { isUnderWay, usePhotoIntakeStore, type IncomingPhoto } from '@/store/photoIntakeStore';
 
 const FIGURES = { minutes: PHOTO_HOLD_MS / 60_000, limit: LIMITS.photosPerEntry };
+const NAME_LENGTH = 32;
+const shorten = (text: string) =>
+  text.length > NAME_LENGTH ? `${text.slice(0, NAME_LENGTH).trim()}…` : text;
 const dismissAll = (photos: IncomingPhoto[]) => () => photos.forEach((photo) => photo.dismiss());
 
 /** Held and refused pictures. A refusal stays until it is dismissed, since it may come while no one is looking. */
@@ -14,8 +17,10 @@ export function PhotoNotices({ sessionId }: { sessionId: string }) {
   );
   const held = incoming.filter(({ state }) => state === 'held');
   const refused = incoming.filter((photo) => !isUnderWay(photo));
-  const reasons = refused.flatMap(({ state }) =>
-    state === 'held' || state === 'storing' ? [] : t(`camera.refused.${state}`, FIGURES),
+  const reasons = refused.flatMap(({ state, description }) =>
+    state === 'held' || state === 'storing'
+      ? []
+      : `${shorten(description)}: ${t(`camera.refused.${state}`, FIGURES)}`,
   );
 
   if (refused.length > 0) {
@@ -24,7 +29,7 @@ export function PhotoNotices({ sessionId }: { sessionId: string }) {
         tone="danger"
         icon="camera-off"
         title={t('camera.refusedTitle', { count: refused.length })}
-        message={[...new Set(reasons)].join(' ')}
+        message={[...new Set(reasons)].join('\n')}
         action={{ label: t('camera.dismiss'), onPress: dismissAll(refused) }}
       />
     );

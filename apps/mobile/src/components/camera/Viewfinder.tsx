@@ -2,6 +2,7 @@ import { LIMITS } from '@progress/domain';
 import { CameraView } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { LockBanner } from '@/components/location/LockBanner';
 import { AppText } from '@/components/shared/AppText';
 import { PillButton } from '@/components/shared/PillButton';
 import { RoundButton } from '@/components/shared/RoundButton';
@@ -80,6 +81,7 @@ export function Viewfinder({ target, photos, lastApproved, onDone }: Props) {
           />
         )}
         <ScrollView contentContainerStyle={styles.overlay}>
+          <LockBanner />
           <PhotoNotices sessionId={target.sessionId} />
           {unavailable && <CameraUnavailableCard reason={unavailable} onGallery={openGallery} />}
           <View style={styles.strip}>

@@ -26,6 +26,7 @@ export function ItemSummary({ item, value, lastApproved }: Props) {
   const format = useFormat();
   const [unfolded, setUnfolded] = useState(false);
   const { mode, approvedValue, pendingValue } = item;
+  const isComplete = remainingValue(item) === 0;
   const isLong = item.description.length > LONG_DESCRIPTION;
   const approved =
     mode === 'units'
@@ -49,9 +50,8 @@ export function ItemSummary({ item, value, lastApproved }: Props) {
         </View>
         {lastApproved && <LastApprovedPhoto photo={lastApproved} />}
       </View>
-      {remainingValue(item) === 0 ? (
-        <StatusPill tone="success" icon="check" label={t('capture.complete')} />
-      ) : (
+      {isComplete && <StatusPill tone="success" icon="check" label={t('capture.complete')} />}
+      {mode === 'units' && !isComplete && (
         <ThinBar
           progress={progressAt(item, approvedValue)}
           pending={entryOutcome(item, combinePending(mode, [pendingValue, value])).progressAfter}

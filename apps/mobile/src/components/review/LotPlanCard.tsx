@@ -49,4 +49,4 @@ export function LotPlanCard({ plan, currency }: { plan: LotPlan; currency: strin
   );
 }
 
-const styles = StyleSheet.create({ slot: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({ slot: { paddingTop: spacing.md } });

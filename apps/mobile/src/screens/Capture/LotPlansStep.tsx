@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { LotPlanCard } from '@/components/review/LotPlanCard';
 import { Banner } from '@/components/shared/Banner';
+import { ListCard } from '@/components/shared/ListCard';
 import { PillButton } from '@/components/shared/PillButton';
 import type { HeaderProps } from '@/components/shared/ScreenHeader';
 import { StepFrame } from '@/components/shared/StepFrame';
@@ -75,6 +76,13 @@ export function LotPlansStep({ review, lotIds, ...header }: Props) {
           keyExtractor={({ lot }) => lot.id}
           renderItem={({ item }) => <LotPlanCard plan={item} currency={review.project.currency} />}
           contentContainerStyle={listPadding}
+          ListHeaderComponent={
+            <ListCard
+              icon="home"
+              title={review.session.propertyCode ?? ''}
+              details={[t('finish.lots.source')]}
+            />
+          }
         />
       ) : (
         <Unread failed={failed} />
