@@ -22,7 +22,7 @@ const [english, spanish] = [messagesIn('en'), messagesIn('es')];
 const areas = Object.keys(catalogue).join('|');
 const found = (pattern) => [...source.matchAll(new RegExp(pattern, 'g'))].map(([, text]) => text);
 const literals = new Set(found(`['"]((?:${areas})\\.[\\w.]+)['"]`));
-const templates = found(`\`((?:${areas})\\.[^\`]+)\``).map(
+const templates = found(`\`((?:${areas})\\.[\\w.]*\\$\\{[^\`]+)\``).map(
   (template) => new RegExp(`^${template.replace(/\$\{[^}]+\}/g, '\\w+')}$`),
 );
 
