@@ -1,7 +1,8 @@
 import type { Project } from '@progress/api';
 import { may, propertyKind } from '@progress/domain';
 import { Badge, Group, Text, Title } from '@mantine/core';
-import { NavLink, Outlet, useParams } from 'react-router';
+import { useEffect, useRef } from 'react';
+import { NavLink, Outlet, useLocation, useParams } from 'react-router';
 import { useRouteQuery } from '../api/hooks';
 import { isRefusal } from '../api/queryCache';
 import { Loaded } from '../components/Loaded';
@@ -11,6 +12,11 @@ import { NoSuchPage } from './NoSuchPage';
 
 function ProjectTabs({ project }: { project: Project }) {
   const t = useText();
+  const bar = useRef<HTMLDivElement>(null);
+  const { pathname } = useLocation();
+  useEffect(() => {
+    bar.current?.querySelector('[aria-current]')?.scrollIntoView({ block: 'nearest', inline: 'center' });
+  }, [pathname]);
   const manages = may(project, 'manage');
   const hasProperties = project.propertyCount > 0 || (manages && project.type !== 'remodel');
   const tabs = [
@@ -27,6 +33,7 @@ function ProjectTabs({ project }: { project: Project }) {
 
   return (
     <Group
+      ref={bar}
       component="nav"
       aria-label={t('common.tab.label')}
       gap={2}

@@ -24,7 +24,8 @@ export function SignedInLayout() {
           <Outlet />
         </Stack>
       </Container>
-      <ScrollRestoration />
+      {/* Every freshly typed address has the key "default". */}
+      <ScrollRestoration getKey={({ key }) => key + pathname} />
     </UserContext>
   );
 }

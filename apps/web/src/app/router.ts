@@ -19,19 +19,32 @@ const publicPages: RouteObject[] = [
 ];
 
 const signedInPages: RouteObject[] = [
+  page('', () => import('../pages/projects/ProjectsPage')),
   page('review', () => import('../pages/reviewQueue/ReviewQueuePage')),
-  page('sessions/:sessionId', () => import('../pages/session/SessionPage')),page('account', () => import('../pages/account/AccountPage'))];
+  page('sessions/:sessionId', () => import('../pages/session/SessionPage')),
+  page('account', () => import('../pages/account/AccountPage')),
+];
 
-const adminPages: RouteObject[] = [];
+const adminPages: RouteObject[] = [
+  page('projects/new', () => import('../pages/projectForm/NewProjectPage')),
+  page('people', () => import('../pages/people/PeoplePage')),
+];
 
 const projectPages: RouteObject[] = [
+  page('budget', () => import('../pages/budget/BudgetPage')),
+  page('properties', () => import('../pages/properties/PropertiesPage')),
   page('', () => import('../pages/overview/OverviewPage')),
   page('photos', () => import('../pages/photos/PhotosPage')),
   page('items/:itemId', () => import('../pages/itemHistory/ItemHistoryPage')),
   page('executed', () => import('../pages/executed/ExecutedPage')),
-  page('report', () => import('../pages/report/ReportPage')),];
+  page('report', () => import('../pages/report/ReportPage')),
+];
 
 const projectAdminPages: RouteObject[] = [
+  page('models', () => import('../pages/models/ModelsPage')),
+  page('models/:modelId', () => import('../pages/models/ModelPage')),
+  page('members', () => import('../pages/members/MembersPage')),
+  page('settings', () => import('../pages/projectForm/ProjectSettingsPage')),
   page('budget/import', () => import('../pages/import/BudgetImportPage')),
 ];
 

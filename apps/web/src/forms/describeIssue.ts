@@ -1,10 +1,21 @@
 import { hasAllowedDecimals, LIMITS } from '@progress/domain';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { TextKey, Translate } from '../i18n/translate';
 
+interface Complaint {
+  text: TextKey;
+  values?: Record<string, string | number>;
+}
+
+/** Fails a schema's transform with a message of the page's own. */
+export function complain(context: z.RefinementCtx, complaint: Complaint, field?: string): never {
+  context.addIssue({ code: 'custom', params: complaint, path: field ? [field] : [] });
+  return z.NEVER;
+}
+
 function describeCustom({ params, input }: z.core.$ZodIssueCustom, t: Translate): string {
-  const { problem, text } = (params ?? {}) as { problem?: string; text?: TextKey };
-  if (text) return t(text);
+  const { problem, text, values } = (params ?? {}) as Partial<Complaint> & { problem?: string };
+  if (text) return t(text, values);
   if (problem === 'notANumber') return t('common.field.notANumber');
   if (problem === 'ambiguous') {
     const typed = String(input).trim();
@@ -15,7 +26,7 @@ function describeCustom({ params, input }: z.core.$ZodIssueCustom, t: Translate)
     : t('common.field.invalid');
 }
 
-/** A schema's complaint in the user's language. A refinement may name its own key as `params.text`. */
+/** A schema's complaint in the user's language. */
 export function describeIssue(issue: z.core.$ZodIssue, t: Translate): string {
   const { input } = issue;
   if (input === null || (typeof input === 'string' && !input.trim())) return t('common.field.required');

@@ -1,8 +1,6 @@
 import { passwordChange } from '@progress/api';
 import { Button, Card, Stack, Text, Title } from '@mantine/core';
-import type { z } from 'zod';
-import { callRoute } from '../../api/callRoute';
-import { useWrite } from '../../api/hooks';
+import { useRouteMutation } from '../../api/hooks';
 import { useUser } from '../../app/context';
 import { announce } from '../../components/announce';
 import { ErrorAlert } from '../../components/ErrorAlert';
@@ -16,19 +14,12 @@ export default function AccountPage() {
   const t = useText();
   const { displayName, email } = useUser();
   const { form, submit } = useSchemaForm(passwordChange, { currentPassword: '', newPassword: '' });
-  const change = useWrite(
-    async (body: z.output<typeof passwordChange>) => {
-      await callRoute('changePassword', { body });
-      // The change revokes every sign-in, this browser's too.
-      await callRoute('browserSignIn', { body: { email, password: body.newPassword } });
+  const change = useRouteMutation('changePassword', {
+    onSuccess: () => {
+      form.reset();
+      announce(t('account.passwordChanged'));
     },
-    {
-      onSuccess: () => {
-        form.reset();
-        announce(t('account.passwordChanged'));
-      },
-    },
-  );
+  });
 
   return (
     <Stack maw={560}>
@@ -43,7 +34,7 @@ export default function AccountPage() {
         </Stack>
       </Card>
       <Card>
-        <form noValidate onSubmit={submit(change.mutate)}>
+        <form noValidate onSubmit={submit((body) => change.mutate({ body }))}>
           <Stack>
             <Title order={2}>{t('account.changePassword')}</Title>
             <PasswordField label={t('account.currentPassword')} {...form.getInputProps('currentPassword')} />
