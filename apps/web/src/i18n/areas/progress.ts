@@ -85,7 +85,7 @@ export const progress = defineArea(
       beforeAndAfter: 'Antes y después',
       before: 'Antes',
       after: 'Después',
-      openSession: 'Abrir sesión de avance',
+      openSession: 'Ver la sesión',
       empty: 'Esta partida aún no tiene avance',
       emptyHint: 'Sus valores, notas y fotos aparecen aquí conforme llegan de la obra.',
     },

@@ -292,7 +292,7 @@ export const review = defineArea(
       title: 'Posiciones',
       of: { start: 'Inicio', entry: 'Avance', photo: 'Foto' },
       onSite: 'En la obra',
-      fromSite: 'A %{distance} de la obra',
+      fromSite: '%{distance} de distancia a la obra',
       fromAxis: 'a %{distance} del eje',
       accuracy: 'precisión ±%{distance}',
       allowed: 'Se permite capturar hasta a %{distance}.',

@@ -16,6 +16,12 @@ import { ReportSheet } from './ReportSheet';
 /** Above this many items the report opens on the lines that moved, which is what gets paid. */
 const SHORT_BUDGET = 1_000;
 
+/** A photo that is still on its way would print as a gap. */
+async function printWithPhotos() {
+  await Promise.allSettled([...document.images].map((image) => image.decode()));
+  window.print();
+}
+
 export default function ReportPage() {
   const t = useText();
   const language = useLanguage();
@@ -51,7 +57,7 @@ export default function ReportPage() {
                 variant="default"
                 leftSection={<Printer size={16} aria-hidden />}
                 disabled={!report.data || (withAnnex && annex.isFetching)}
-                onClick={() => window.print()}
+                onClick={() => void printWithPhotos()}
               >
                 {t('report.print')}
               </Button>

@@ -77,6 +77,17 @@
   }
 }
 
+/* On a phone the unit price would fill the only column in sight. */
+@media screen and (width < 36em) {
+  .table {
+    min-width: 0;
+  }
+
+  .table tr > :nth-child(2) {
+    display: none;
+  }
+}
+
 .photos {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(220px, 40%), 1fr));

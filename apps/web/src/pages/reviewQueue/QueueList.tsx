@@ -1,4 +1,4 @@
-import type { ListedSession } from '@progress/api';
+import type { ListedSession, Project } from '@progress/api';
 import { Button, Card, Checkbox, Group } from '@mantine/core';
 import { useState } from 'react';
 import { useText } from '../../i18n';
@@ -10,7 +10,13 @@ import { isBulkApprovable, type BulkApproval } from './useBulkApproval';
 /** A tick belongs to one revision, so a session that is sent again comes back unticked. */
 const tickOf = ({ id, revision }: ListedSession) => `${id} ${revision}`;
 
-export function QueueList({ sessions, approval }: { sessions: ListedSession[]; approval: BulkApproval }) {
+interface Props {
+  sessions: ListedSession[];
+  projects: Project[];
+  approval: BulkApproval;
+}
+
+export function QueueList({ sessions, projects, approval }: Props) {
   const t = useText();
   const [ticks, setTicks] = useState<ReadonlySet<string>>(new Set());
   const [confirming, setConfirming] = useState<ListedSession[] | null>(null);
@@ -50,6 +56,7 @@ export function QueueList({ sessions, approval }: { sessions: ListedSession[]; a
           <QueueRow
             key={session.id}
             session={session}
+            timeZone={projects.find(({ id }) => id === session.projectId)?.timeZone}
             tick={
               approvable.length > 0
                 ? { checked: ticks.has(tickOf(session)), onChange: () => toggle(session) }

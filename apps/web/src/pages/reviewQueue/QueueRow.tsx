@@ -12,11 +12,13 @@ import { isBulkApprovable } from './useBulkApproval';
 
 interface Props {
   session: ListedSession;
+  /** The project's, as on the session's own page. */
+  timeZone: string | undefined;
   /** Null in a list where nothing can be ticked. */
   tick: { checked: boolean; onChange: () => void } | null;
 }
 
-export function QueueRow({ session, tick }: Props) {
+export function QueueRow({ session, timeZone, tick }: Props) {
   const t = useText();
   const format = useFormat();
   const user = useUser();
@@ -45,7 +47,7 @@ export function QueueRow({ session, tick }: Props) {
         <Text size="xs" c="dimmed">
           {dotted(
             session.userName,
-            format.dateTime(session.sentAt),
+            format.dateTime(session.sentAt, timeZone),
             t('terms.itemCount', { count: session.entryCount }),
             t('review.photo.count', { count: session.photoCount }),
           )}

@@ -52,7 +52,7 @@ export default function ReviewQueuePage() {
           sessions.length === 0 ? (
             <EmptyQueue queue={queue} />
           ) : (
-            <QueueList key={search} sessions={sessions} approval={approval} />
+            <QueueList key={search} sessions={sessions} projects={queue.projects} approval={approval} />
           )
         }
       </Loaded>

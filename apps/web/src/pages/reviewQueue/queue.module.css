@@ -81,4 +81,9 @@
   .money {
     margin-top: 6px;
   }
+
+  .money.money {
+    flex-flow: row wrap;
+    gap: 4px 12px;
+  }
 }
