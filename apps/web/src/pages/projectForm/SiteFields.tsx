@@ -9,7 +9,7 @@ import { FENCE_KINDS, siteSchema, type ProjectValues } from './projectSchema';
 
 export function SiteFields({ form }: { form: UseFormReturnType<ProjectValues> }) {
   const t = useText();
-  const { site } = form.values;
+  const site = form.values.fence;
   return (
     <Card>
       <Title order={2}>{t('site.title')}</Title>
@@ -18,7 +18,7 @@ export function SiteFields({ form }: { form: UseFormReturnType<ProjectValues> })
       </Text>
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack>
-          <Radio.Group label={t('site.fence')} {...form.getInputProps('site.kind')}>
+          <Radio.Group label={t('site.fence')} {...form.getInputProps('fence.kind')}>
             <Group mt="xs">
               {FENCE_KINDS.map((kind) => (
                 <Radio key={kind} value={kind} label={t(`site.kind.${kind}`)} />
@@ -31,10 +31,10 @@ export function SiteFields({ form }: { form: UseFormReturnType<ProjectValues> })
                 label={t('site.position')}
                 description={t('site.positionHint')}
                 placeholder="19.4326, -99.1332"
-                {...form.getInputProps('site.position')}
+                {...form.getInputProps('fence.position')}
               />
               <MyPositionButton
-                onPosition={(position) => form.setFieldValue('site.position', writePosition(position))}
+                onPosition={(position) => form.setFieldValue('fence.position', writePosition(position))}
               />
             </>
           )}
@@ -45,20 +45,20 @@ export function SiteFields({ form }: { form: UseFormReturnType<ProjectValues> })
               placeholder={'19.4326, -99.1332\n19.4401, -99.1287'}
               rows={5}
               resize="vertical"
-              {...form.getInputProps('site.points')}
-              onBlur={() => site.points && form.validateField('site.points')}
+              {...form.getInputProps('fence.points')}
+              onBlur={() => site.points && form.validateField('fence.points')}
             />
           )}
           {site.kind === 'file' && (
             <OutlineFileField
-              onChange={(shape) => form.setFieldValue('site.shape', shape)}
-              error={form.errors['site.shape']}
+              onChange={(shape) => form.setFieldValue('fence.shape', shape)}
+              error={form.errors['fence.shape']}
             />
           )}
           <TextInput
             label={t(site.kind === 'circle' ? 'site.radius' : 'site.margin')}
             inputMode="decimal"
-            {...form.getInputProps('site.radius')}
+            {...form.getInputProps('fence.radius')}
           />
         </Stack>
         <FencePreview fence={siteSchema.safeParse(site).data} />

@@ -42,8 +42,8 @@ export const siteSchema = z
 
 export const projectSchema = newProject
   .omit({ siteLat: true, siteLng: true, geofenceRadiusM: true, siteShape: true })
-  .extend({ site: siteSchema })
-  .transform(({ site, ...fields }) => ({ ...fields, ...site }));
+  .extend({ fence: siteSchema })
+  .transform(({ fence, ...fields }) => ({ ...fields, ...fence }));
 export type ProjectInput = z.output<typeof projectSchema>;
 
 export const FENCE_KINDS = ['circle', 'line', 'area', 'file'] as const;
@@ -69,7 +69,7 @@ export function projectValues(project?: Project) {
     currency: project?.currency ?? null,
     timeZone: project?.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone,
     allowSelfReview: project?.allowSelfReview ?? false,
-    site: {
+    fence: {
       kind,
       position: project ? writePosition({ lat: project.siteLat, lng: project.siteLng }) : '',
       radius: editableNumber(project?.geofenceRadiusM ?? DEFAULT_FENCE_RADIUS_M),
