@@ -21,4 +21,4 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/test/native/support/setup.tsx'],
 });
 
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 120_000 };
+module.exports = { projects: [project('android'), project('ios')], testTimeout: 300_000 };

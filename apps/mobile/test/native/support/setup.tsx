@@ -6,6 +6,7 @@ jest.mock(
   '../../../../../node_modules/expo-sqlite/build/ExpoSQLite',
   () => jest.requireActual('./nativeSqlite').nativeSqlite,
 );
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: async () => null }));
 jest.mock('expo-location', () => jest.requireActual('./nativeModules').location);
 jest.mock('expo-secure-store', () => jest.requireActual('./nativeModules').secureStore);
 jest.mock('expo-crypto', () => jest.requireActual('./nativeModules').crypto);
