@@ -2,15 +2,9 @@ import AxeBuilder from '@axe-core/playwright';
 import { readFile } from 'node:fs/promises';
 import { pasted, workbook } from '../../apps/server/test/budgetFiles/sampleFiles';
 import { chooseSource, confirmImport, importBudget } from '../steps/import';
+import { visitAs } from '../steps/review';
 import { approve, expect, send, test } from '../support/fixtures';
 
-async function openAs(page, { email, password }, address) {
-  await page.request.post('/api/auth/browser-sign-in', {
-    data: { email, password },
-    headers: { 'X-Requested-With': 'fetch' },
-  });
-  await page.goto(address);
-}
 const figure = (page, name) =>
   page.getByRole('group', { name, exact: true }).filter({ hasNot: page.getByRole('table') });
 const itemsOf = async (site, { params }) => (await site.admin.call('listItems', { params })).items;
@@ -33,7 +27,7 @@ test('a workbook is previewed, adjusted and imported, and its export changes not
   page,
 }) => {
   const project = await site.seedProject({ items: [] });
-  await openAs(page, site.admin, `/projects/${project.id}/budget/import`);
+  await visitAs(page, site.admin, `/projects/${project.id}/budget/import`);
   await chooseSource(page, { name: 'scan.pdf', buffer: Buffer.from('%PDF-1.4') });
   await expect(page.getByRole('alert')).toContainText('not a spreadsheet');
 
@@ -86,7 +80,7 @@ test('a revision shows its effect, protects approved progress and notices a budg
     ]),
   );
 
-  await openAs(page, site.admin, `/projects/${project.id}/budget/import`);
+  await visitAs(page, site.admin, `/projects/${project.id}/budget/import`);
   await chooseSource(
     page,
     pasted('Chapter|Description|Unit|Qty|Price\nStructure|Concrete slab|m3|40|60\nSite|Fence|m|1.200|3'),
@@ -115,7 +109,7 @@ test('a revision shows its effect, protects approved progress and notices a budg
 
 test('a lot list brings its house models, and a budget goes into one of them', async ({ site, page }) => {
   const project = await site.seedProject({ items: [], type: 'housing' });
-  await openAs(page, site.admin, `/projects/${project.id}/properties`);
+  await visitAs(page, site.admin, `/projects/${project.id}/properties`);
   await page.getByRole('button', { name: 'Import a spreadsheet' }).first().click();
   await chooseSource(page, {
     name: 'lots.csv',
