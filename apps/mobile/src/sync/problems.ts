@@ -43,6 +43,18 @@ const SHARED_TROUBLES: readonly Problem['code'][] = [
 /** Whether the next session or project would only meet the same trouble. */
 export const stopsTheRest = (problem: Problem): boolean => SHARED_TROUBLES.includes(problem.code);
 
+const CONTENT_FAULTS: readonly Problem['code'][] = [
+  'entries_outdated',
+  'nothing_to_send',
+  'invalid_value',
+  'position_refused',
+  'photo_lost',
+  'invalid_photo',
+];
+
+/** Whether sending the same session again would only fail again. */
+export const needsEditing = (problem: Problem): boolean => CONTENT_FAULTS.includes(problem.code);
+
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new NetworkError('cancelled');
 }

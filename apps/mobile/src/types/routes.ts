@@ -7,8 +7,8 @@ export type RouteParams = {
   MyProjects: undefined;
   DownloadProjects: undefined;
   Settings: undefined;
-  /** It starts sending them, unless it is opened only to watch a send under way. */
-  SendProgress: { sessionIds: string[]; watchOnly?: boolean };
+  /** With no purpose it follows Finish on site. `watch` shows a send under way, and starts none. */
+  SendProgress: { sessionIds: string[]; purpose?: 'sendLater' | 'watch' };
   SessionDetail: { sessionId: string };
   ProjectDetail: { projectId: string };
   /** A null property stands for General works, or for a project that has no properties. */

@@ -51,6 +51,17 @@ export function DownloadCard({ project, downloaded, onOpen }: Props) {
         project.archived && t('myProjects.archived'),
         t('downloads.size', { size: format.bytes(Math.min(project.downloadBytes, PREVIEW_CAP_BYTES)) }),
       ]}
+      trailing={
+        !running &&
+        !downloaded && (
+          <RoundButton
+            kind="dark"
+            icon="download"
+            label={t('downloads.downloadNamed', { name })}
+            onPress={() => void download(id)}
+          />
+        )
+      }
     >
       {job?.step === 'failed' && <Banner tone="danger" message={problemText(t, job.problem)} />}
       {job?.step === 'photosLeft' && downloaded && <Banner tone="info" message={t('downloads.photosLeft')} />}
@@ -83,15 +94,6 @@ export function DownloadCard({ project, downloaded, onOpen }: Props) {
             onPress={onOpen}
           />
         </View>
-      )}
-      {!running && !downloaded && (
-        <PillButton
-          compact
-          icon="download"
-          label={t('downloads.download')}
-          accessibilityLabel={t('downloads.downloadNamed', { name })}
-          onPress={() => void download(id)}
-        />
       )}
     </ListCard>
   );

@@ -8,6 +8,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import { spacing } from '@/theme/tokens';
 import { PROJECT_ICONS } from './projectIcons';
+import { syncedText } from './syncedText';
 
 interface Props {
   project: LocalProject;
@@ -26,7 +27,7 @@ export function ProjectCard({ project, unsentCount, onPress }: Props) {
       details={[
         t(`common.projectType.${project.type}`),
         project.archived && t('myProjects.archived'),
-        t('myProjects.synced', { ago: format.ago(project.refreshedAt) }),
+        syncedText(t, format, project.refreshedAt),
       ]}
       onPress={onPress}
     >

@@ -11,6 +11,7 @@ import { useText } from '@/i18n/useText';
 import { useRefreshStore } from '@/store/refreshStore';
 import { isUnderWay, sendFraction, useSendStore } from '@/store/sendStore';
 import type { Tone } from '@/theme/tokens';
+import { syncedText } from './syncedText';
 
 interface Props {
   /** Newest first. */
@@ -45,7 +46,7 @@ export function SyncCard({ unsent, refreshedAt }: Props) {
     const hasFailed = (session: LocalSession) =>
       Number(session.problem !== null && session.problem.code !== 'offline');
     const sessionIds = [...ready].sort((a, b) => hasFailed(a) - hasFailed(b)).map(({ id }) => id);
-    navigation.navigate('SendProgress', { sessionIds });
+    navigation.navigate('SendProgress', { sessionIds, purpose: 'sendLater' });
   }
 
   return (
@@ -53,9 +54,7 @@ export function SyncCard({ unsent, refreshedAt }: Props) {
       {...headline()}
       details={[
         offline && unsent.length > 0 && t('myProjects.noConnection'),
-        refreshing
-          ? t('myProjects.refreshing')
-          : refreshedAt && t('myProjects.synced', { ago: format.ago(refreshedAt) }),
+        refreshing ? t('myProjects.refreshing') : refreshedAt && syncedText(t, format, refreshedAt),
       ]}
       trailing={
         <RoundButton
@@ -78,7 +77,7 @@ export function SyncCard({ unsent, refreshedAt }: Props) {
           compact
           kind="secondary"
           label={t('myProjects.viewSend')}
-          onPress={() => navigation.navigate('SendProgress', { sessionIds: round, watchOnly: true })}
+          onPress={() => navigation.navigate('SendProgress', { sessionIds: round, purpose: 'watch' })}
         />
       )}
       {ready.some(({ id }) => !isUnderWay(jobs[id])) && (

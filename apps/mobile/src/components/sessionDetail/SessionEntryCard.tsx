@@ -59,6 +59,9 @@ export function SessionEntryCard({ entry, session, currency, editable, onOpenPho
           />
         )}
       </View>
+      {trouble && (
+        <Banner tone="danger" message={trouble.message} action={trouble.mustDrop ? drop : undefined} />
+      )}
       <View style={styles.figures}>
         <AppText variant="section">
           {value === 0 ? t('sessionDetail.noChange') : `${entry.mode === 'units' ? '+' : ''}${shown(value)}`}
@@ -90,9 +93,6 @@ export function SessionEntryCard({ entry, session, currency, editable, onOpenPho
             />
           ))}
         </View>
-      )}
-      {trouble && (
-        <Banner tone="danger" message={trouble.message} action={trouble.mustDrop ? drop : undefined} />
       )}
     </Card>
   );

@@ -4,7 +4,6 @@ import { AbsentProjectCard } from '@/components/projects/AbsentProjectCard';
 import { ProjectCard } from '@/components/projects/ProjectCard';
 import { SyncCard } from '@/components/projects/SyncCard';
 import { EmptyCard } from '@/components/shared/EmptyCard';
-import { PillButton } from '@/components/shared/PillButton';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Screen } from '@/components/shared/Screen';
 import { Unread } from '@/components/shared/Unread';
@@ -42,11 +41,14 @@ export function MyProjectsScreen({ navigation }: ScreenProps<'MyProjects'>) {
     <Screen
       title={t('myProjects.title')}
       actions={
-        <RoundButton
-          icon="settings"
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          {data?.projects.length !== 0 && <RoundButton icon="download" {...toDownloads} />}
+          <RoundButton
+            icon="settings"
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
       refreshControl={<RefreshControl refreshing={pulled} onRefresh={pull} />}
     >
@@ -75,7 +77,6 @@ export function MyProjectsScreen({ navigation }: ScreenProps<'MyProjects'>) {
               <AbsentProjectCard key={project.id} project={project} unsent={unsent} />
             );
           })}
-          <PillButton kind="quiet" icon="download" {...toDownloads} />
         </>
       )}
     </Screen>

@@ -31,7 +31,7 @@ export function SendProgressScreen({ route }: ScreenProps<'SendProgress'>) {
   const { data: batch = [] } = useLocalQuery(['sessions', 'entries'], readBatch, params.sessionIds);
   // Before the first paint, so that the outcome of an earlier try never shows.
   useLayoutEffect(() => {
-    if (!params.watchOnly) void send(params.sessionIds);
+    if (params.purpose !== 'watch') void send(params.sessionIds);
   }, [params, send]);
 
   const jobs = params.sessionIds.flatMap((id) => allJobs[id] ?? []);
@@ -44,6 +44,7 @@ export function SendProgressScreen({ route }: ScreenProps<'SendProgress'>) {
   const failed = batch.filter(({ session }) => isUnsent(session.status) && allJobs[session.id]?.problem);
   const project = batch[0]?.project;
   const hasNextHouse =
+    params.purpose === undefined &&
     project?.type === 'housing' &&
     project.propertyCount > 0 &&
     acceptsCapture(project) &&
@@ -56,7 +57,7 @@ export function SendProgressScreen({ route }: ScreenProps<'SendProgress'>) {
       footer={
         <SendActions
           underWay={underWay}
-          retryIds={failed.map(({ session }) => session.id)}
+          failed={failed.map(({ session }) => session)}
           offline={jobs.every(({ problem }) => problem?.code === 'offline')}
           nextHouseIn={hasNextHouse ? project.id : null}
         />

@@ -18,7 +18,8 @@ export function UnsentActions({ session, canCapture, underWay }: Props) {
   const navigation = useNavigation();
   const { id, projectId, problem, mayBeOnServer } = session;
   const isDraft = session.status === 'draft';
-  const send = () => navigation.navigate('SendProgress', { sessionIds: [id], watchOnly: underWay });
+  const send = () =>
+    navigation.navigate('SendProgress', { sessionIds: [id], purpose: underWay ? 'watch' : 'sendLater' });
   if (underWay) return <PillButton label={t('myProjects.viewSend')} onPress={send} />;
 
   async function edit() {
