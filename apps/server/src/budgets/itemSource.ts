@@ -1,3 +1,4 @@
+import { GENERAL_WORKS } from '@progress/api';
 import type { Access } from '@progress/domain';
 import type { Database } from '../database/tables';
 import { isNarrow, withinReach } from '../projects/propertyReach';
@@ -17,5 +18,6 @@ export function itemsOf(
   return joined
     .whereRef('item.lineId', '=', 'line.id')
     .where('item.removed', '=', 0)
+    .$if(propertyId === GENERAL_WORKS, (items) => items.where('line.modelId', 'is', null))
     .where(withinReach('item.propertyId', access, propertyId));
 }

@@ -1,4 +1,5 @@
 import { sql, type Insertable, type InsertObject } from 'kysely';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Database, Tables } from './tables';
 
 // Far below both engines' limits on the values in one statement.
@@ -11,6 +12,8 @@ export async function inChunks<Input, Output>(
 ): Promise<Output[]> {
   const results: Output[][] = [];
   for (let start = 0; start < inputs.length; start += CHUNK_ROWS) {
+    // SQLite answers at once, so a long list would otherwise hold up every other request.
+    if (start > 0) await letOthersRun();
     results.push(await run(inputs.slice(start, start + CHUNK_ROWS)));
   }
   return results.flat();

@@ -1,5 +1,6 @@
 import type { Project } from '@progress/api';
 import { budgetProgress, type Fence, type SiteShape } from '@progress/domain';
+import { sql } from 'kysely';
 import type { Database, EarlierFenceRow, ProjectRow } from '../database/tables';
 import { toIso, toIsoOrNull } from '../database/values';
 import type { ProjectScope } from '../http/handler';
@@ -7,7 +8,8 @@ import { readProject } from './openProject';
 import { withinReach } from './propertyReach';
 
 /** Compressed sizes of typical rows, and the photos that a phone keeps for its timeline. */
-const DOWNLOAD = { baseBytes: 2_000, itemBytes: 12, propertyBytes: 20, photoBytes: 100_000, photos: 200 };
+const DOWNLOAD = { baseBytes: 2_000, itemBytes: 12, propertyBytes: 20, photoBytes: 100_000, photos: 1_000 };
+const ZERO = sql.lit(0);
 
 export function fenceOf(row: Omit<EarlierFenceRow, 'projectId' | 'version'>): Fence {
   const { siteLat, siteLng, geofenceRadiusM } = row;
@@ -19,10 +21,10 @@ export function fenceOf(row: Omit<EarlierFenceRow, 'projectId' | 'version'>): Fe
 async function narrowed(db: Database, row: ProjectRow, { access }: ProjectScope): Promise<ProjectRow> {
   const own = await db
     .selectFrom('property')
-    .select(({ fn, lit }) => [
-      fn.coalesce(fn.sum<number>('totalBudget'), lit(0)).as('totalBudget'),
-      fn.coalesce(fn.sum<number>('executedAmount'), lit(0)).as('executedAmount'),
-      fn.coalesce(fn.sum<number>('itemCount'), lit(0)).as('itemCount'),
+    .select(({ fn }) => [
+      fn.coalesce(fn.sum<number>('totalBudget'), ZERO).as('totalBudget'),
+      fn.coalesce(fn.sum<number>('executedAmount'), ZERO).as('executedAmount'),
+      fn.coalesce(fn.sum<number>('itemCount'), ZERO).as('itemCount'),
       fn.countAll<number>().as('propertyCount'),
       fn.max('lastProgressAt').as('lastProgressAt'),
     ])
@@ -32,7 +34,7 @@ async function narrowed(db: Database, row: ProjectRow, { access }: ProjectScope)
     .executeTakeFirstOrThrow();
   const photos = await db
     .selectFrom('session')
-    .select(({ fn, lit }) => fn.coalesce(fn.sum<number>('photoCount'), lit(0)).as('approvedPhotoCount'))
+    .select(({ fn }) => fn.coalesce(fn.sum<number>('photoCount'), ZERO).as('approvedPhotoCount'))
     .where('projectId', '=', row.id)
     .where('status', '=', 'approved')
     .where(withinReach('session.propertyId', access))

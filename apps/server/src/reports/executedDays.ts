@@ -5,7 +5,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Database } from '../database/tables';
 import type { ProjectScope } from '../http/handler';
 import { readProject } from '../projects/openProject';
-import { siteDate } from './period';
+import { ALL_TIME, siteDate } from './period';
 import { selectedLedger, type Selection } from './selection';
 
 // Every time zone's days begin on a quarter of an hour, so the database can group without knowing zones.
@@ -59,7 +59,7 @@ export async function executedDays(
     await letOthersRun();
   }
   finalSums.set(key, { until, amounts: new Map(amounts) });
-  await addSums(db, between(until, Number.MAX_SAFE_INTEGER), timeZone, amounts);
+  await addSums(db, between(until, ALL_TIME.end), timeZone, amounts);
 
   let toDate = 0;
   return [...amounts].map(([date, amount]) => ({ date, amount, toDate: (toDate += amount) }));

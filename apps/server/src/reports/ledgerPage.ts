@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { pageFrom } from '../budgets/paging';
 import type { Database } from '../database/tables';
 import { toIso } from '../database/values';
-import { namedLedger, type Selection } from './selection';
+import { selectedLedger, withNames, type Selection } from './selection';
 
 const PAGE_ROWS = 100;
 
@@ -21,14 +21,15 @@ export async function ledgerPage(
   { itemId, cursor }: { itemId?: string; cursor?: string },
 ): Promise<Page<LedgerRow>> {
   const { access } = selection;
-  let query = namedLedger(db, selection).select(['ledger.propertyId', 'ledger.capturerId', 'entry.status']);
-  if (cursor !== undefined) query = query.where(olderThan(cursor));
+  let figures = selectedLedger(db, selection);
+  if (cursor !== undefined) figures = figures.where(olderThan(cursor));
   // Ids rise with time within a project, so both orders agree; each matches the index that serves it.
-  query =
-    itemId === undefined ? query.orderBy('ledger.at', 'desc') : query.where('ledger.itemId', '=', itemId);
-  const rows = await query
+  figures =
+    itemId === undefined ? figures.orderBy('ledger.at', 'desc') : figures.where('ledger.itemId', '=', itemId);
+  const rows = await withNames(db, figures.orderBy('ledger.id', 'desc').limit(PAGE_ROWS + 1))
+    .select(['ledger.propertyId', 'ledger.capturerId', 'entry.status'])
+    .orderBy('ledger.at', 'desc')
     .orderBy('ledger.id', 'desc')
-    .limit(PAGE_ROWS + 1)
     .execute();
 
   return pageFrom(

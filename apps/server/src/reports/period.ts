@@ -8,6 +8,7 @@ export interface Period {
   start: number;
   end: number;
 }
+export const ALL_TIME: Period = { start: 0, end: Number.MAX_SAFE_INTEGER };
 
 function startOfDay(date: string, timeZone: string, daysLater = 0): number {
   const day = new Date(date);
@@ -27,8 +28,8 @@ export function periodOf({ from, to }: { from?: string; to?: string }, timeZone:
     });
   }
   return {
-    start: from ? startOfDay(from, timeZone) : 0,
-    end: to ? startOfDay(to, timeZone, 1) : Number.MAX_SAFE_INTEGER,
+    start: from ? startOfDay(from, timeZone) : ALL_TIME.start,
+    end: to ? startOfDay(to, timeZone, 1) : ALL_TIME.end,
   };
 }
 

@@ -2,7 +2,7 @@ import type { Access } from '@progress/domain';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/tables';
 import { withinReach } from '../projects/propertyReach';
-import type { Period } from './period';
+import { ALL_TIME, type Period } from './period';
 
 /** The part of a project that a report is about, as plain data that a job can take. */
 export interface Selection {
@@ -14,18 +14,21 @@ export interface Selection {
   userId?: string;
 }
 
-export const selectedLedger = (db: Database, { projectId, access, period, propertyId, userId }: Selection) =>
-  db
+export function selectedLedger(db: Database, { projectId, access, period, propertyId, userId }: Selection) {
+  let rows = db
     .selectFrom('ledger')
     .where('ledger.projectId', '=', projectId)
-    .where('ledger.at', '>=', period.start)
-    .where('ledger.at', '<', period.end)
-    .where(withinReach('ledger.propertyId', access, propertyId))
-    .$if(userId !== undefined, (rows) => rows.where('ledger.capturerId', '=', userId ?? ''));
+    .where(withinReach('ledger.propertyId', access, propertyId));
+  // An open side is left unsaid, or SQLite would prefer the index by time to a better one.
+  if (period.start > ALL_TIME.start) rows = rows.where('ledger.at', '>=', period.start);
+  if (period.end < ALL_TIME.end) rows = rows.where('ledger.at', '<', period.end);
+  return userId === undefined ? rows : rows.where('ledger.capturerId', '=', userId);
+}
 
-/** Each figure with its item's names, and the mode and unit that the item had when it was captured. */
-export const namedLedger = (db: Database, selection: Selection) =>
-  selectedLedger(db, selection)
+/** The figures with their items' names, and the mode and unit that each item had when it was captured. */
+export const withNames = (db: Database, figures: ReturnType<typeof selectedLedger>) =>
+  db
+    .selectFrom(figures.selectAll().as('ledger'))
     .innerJoin('entry', 'entry.id', 'ledger.entryId')
     .innerJoin('item', 'item.id', 'ledger.itemId')
     .innerJoin('line', 'line.id', 'item.lineId')

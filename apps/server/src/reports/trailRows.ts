@@ -1,11 +1,11 @@
 import { inChunks } from '../database/bulk';
 import type { Database } from '../database/tables';
 import { groupBy } from '../projects/ordering';
-import { namedLedger, type Selection } from './selection';
+import { selectedLedger, withNames, type Selection } from './selection';
 
 /** Each ledger figure, oldest first, with the capture and the approval that it goes back to. */
 export async function trailRows(db: Database, selection: Selection) {
-  const figures = await namedLedger(db, selection)
+  const figures = await withNames(db, selectedLedger(db, selection))
     .innerJoin('session', 'session.id', 'ledger.sessionId')
     // The session remembers only its last decision; the ledger keeps the approval through a reversal.
     .innerJoin('ledger as approval', (join) =>

@@ -1,9 +1,9 @@
 import { LIMITS } from '@progress/domain';
 import { expect, test } from 'vitest';
 import { expectBalancedBooks, refusal } from '../support/books';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 
-const office = useOffice();
+const office = sharedOffice();
 
 test('an amount is quantity × unit price rounded half up, and the total is their sum', async () => {
   const site = await office.open({

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { expectBalancedBooks, refusal } from '../support/books';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 import { reverse, send } from '../support/scenario';
 
-const office = useOffice();
+const office = sharedOffice();
 
 /** 20 m3 at 50.00, with 15 approved. */
 async function startedSlab() {

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { allPages, refusal, total } from '../support/books';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 
-const office = useOffice();
+const office = sharedOffice();
 const named = (description, fields = {}) => units(1, 100, { description, ...fields });
 
 test('pages follow budget order, lot by lot in natural order, with General works apart', async () => {

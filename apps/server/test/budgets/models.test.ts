@@ -1,9 +1,9 @@
 import { itemIdFor } from '@progress/domain';
 import { expect, test } from 'vitest';
 import { expectBalancedBooks, refusal } from '../support/books';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 
-const office = useOffice();
+const office = sharedOffice();
 
 async function development() {
   const site = await office.open({ lots: ['A-1', 'A-2', 'A-3'] });

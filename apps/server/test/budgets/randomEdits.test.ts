@@ -2,10 +2,10 @@ import { ApiError } from '@progress/api';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { expectBalancedBooks, total } from '../support/books';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 import { reverse } from '../support/scenario';
 
-const office = useOffice();
+const office = sharedOffice();
 const NONE = { id: 'none', lineId: 'none', mode: 'binary', propertyId: null, params: { sessionId: 'none' } };
 
 const STEPS = {

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { refusal } from '../support/books';
-import { useOffice } from '../support/budgetFixtures';
+import { sharedOffice } from '../support/budgetFixtures';
 import { northOfSite, send } from '../support/scenario';
 
-const office = useOffice();
+const office = sharedOffice();
 
 test('a new project has the usual fence, and an empty budget shows 0%', async () => {
   const site = await office.open({ items: [] });

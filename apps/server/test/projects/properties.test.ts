@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { allPages, expectBalancedBooks, refusal } from '../support/books';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 import { send } from '../support/scenario';
 
-const office = useOffice();
+const office = sharedOffice();
 
 test('properties are answered in the order given and listed in natural order, with their blocks', async () => {
   const site = await office.open();

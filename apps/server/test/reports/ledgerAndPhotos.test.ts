@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { allPages, refusal } from '../support/books';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 import { reverse, send } from '../support/scenario';
 
-const office = useOffice();
+const office = sharedOffice();
 
 test('the ledger pages newest first, and narrows to an item', async () => {
   const site = await office.open({ items: Array.from({ length: 130 }, (_, index) => units(2, index + 1)) });

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { allPages, refusal, total } from '../support/books';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 import { reverse } from '../support/scenario';
 
-const office = useOffice();
+const office = sharedOffice();
 const JANUARY = { from: '2026-01-01', to: '2026-01-31' };
 const FEBRUARY = { from: '2026-02-01', to: '2026-02-28' };
 const MARCH = { from: '2026-03-01', to: '2026-03-31' };

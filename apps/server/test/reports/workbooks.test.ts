@@ -1,10 +1,10 @@
 import { read, utils } from '@e965/xlsx';
 import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { units, useOffice } from '../support/budgetFixtures';
+import { units, sharedOffice } from '../support/budgetFixtures';
 import { approve, northOfSite, reverse, send, SITE } from '../support/scenario';
 
-const office = useOffice();
+const office = sharedOffice();
 
 async function download(site, path, params = {}) {
   const { data, headers } = await office.admin.http.get(`/projects/${site.id}/${path}`, {

@@ -3,7 +3,7 @@ import { approve, seedProject, send } from './scenario';
 import { startServer } from './testServer';
 
 /** One server for a test file. Each `open` is a new project with a capturer. */
-export function useOffice() {
+export function sharedOffice() {
   const office: any = {
     async open(fields = {}) {
       const { server, admin } = office;
