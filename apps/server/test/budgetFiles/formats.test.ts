@@ -153,6 +153,10 @@ describe('a file that cannot be read says why', () => {
     ['file_unreadable damaged', workbook({ Obra: ROWS }).subarray(0, 900)],
     ['file_unreadable open_quote', 'Item,Qty,Price\n"Wall,1,2\nFloor,1,2'],
     ['file_too_complex rows', tooManyRows],
+    [
+      'file_too_complex rows',
+      zipSync({ 'sheet1.xml': Buffer.from('<row><c><v>1</v></c></row>'.repeat(IMPORT_LIMITS.rows + 1)) }),
+    ],
     ['file_too_complex unpacked_bytes', inflatedWorkbook()],
   ])('%s', (refusal, content) => {
     expect(refusalOf(() => read(content))).toBe(refusal);

@@ -6,6 +6,8 @@ import { pastLimit, unreadable } from './refusals';
 
 const formatted = SSF as { format(pattern: string | number, value: number): string };
 
+const ROW_END = Buffer.from('</c></row>');
+
 class SheetNumber implements NumberCell {
   constructor(
     readonly value: number,
@@ -35,6 +37,14 @@ function toCell(cell: CellObject | undefined): Cell {
   return Number.isFinite(cell.v) ? new SheetNumber(cell.v, cell.z) : undefined;
 }
 
+/** Counts, without parsing, the rows that end in a filled cell, so that a huge sheet is refused at once. */
+function filledRows(part: Uint8Array): number {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  let count = 0;
+  for (let at = xml.indexOf(ROW_END); at >= 0; at = xml.indexOf(ROW_END, at + 1)) count++;
+  return count;
+}
+
 /** The same workbook without its pictures, unpacked under a limit that the spreadsheet library lacks. */
 function unpacked(bytes: Buffer): Buffer {
   let size = 0;
@@ -46,6 +56,8 @@ function unpacked(bytes: Buffer): Buffer {
       return true;
     },
   });
+  const rows = Object.values(parts).reduce((count, part) => count + filledRows(part), 0);
+  if (rows > IMPORT_LIMITS.rows) throw pastLimit('rows', IMPORT_LIMITS.rows);
   return Buffer.from(zipSync(parts, { level: 0 }).buffer);
 }
 
