@@ -16,7 +16,7 @@ interface Shift {
 const NO_SHIFT: Shift = { totalBudget: 0, itemCount: 0 };
 
 /** The properties as they will be, and how far the project's totals move. */
-export interface NewTotals extends Shift {
+interface NewTotals extends Shift {
   properties: PropertyRow[];
 }
 
