@@ -25,7 +25,7 @@ test('a one-person remodel takes one form, with the position and a pasted quote'
   await button(page, 'Use my position').click();
   await expect(field(page, 'Coordinates')).toHaveValue('-33.45, -70.66');
   await page
-    .getByRole('textbox', { name: 'Cells' })
+    .getByRole('textbox', { name: /quote/i })
     .fill('Description\tUnit\tQuantity\tUnit price\nTiles\tm2\t12\t15000\nSink\tu\t2\t90000');
   await expect(page.getByRole('main')).toContainText('360,000');
   await page.getByRole('checkbox', { name: 'I capture and approve' }).check();
@@ -94,4 +94,24 @@ test('projects are searched, archived and totalled by currency', async ({ page, 
   await expect(row(page, 'USD')).toContainText('$3,500.00');
   await button(page, 'Archived · 1').click();
   await expect(page.getByRole('article')).toContainText('Roble');
+});
+
+test('sections are pasted, refused when repeated, renamed and removed', async ({ page, site }) => {
+  const { id } = await site.seedProject({ type: 'infrastructure' });
+  await visitAs(page, site.admin, `/projects/${id}/properties`);
+  await button(page, 'Add sections').click();
+  await field(page, 'Codes').fill('T1\tkm 0+000 to 2+000\nT2\nT2');
+  await button(page, 'Add').click();
+  await expect(page.getByRole('alert')).toContainText(/already in use.*T2/);
+  await field(page, 'Codes').fill('T1\tkm 0+000 to 2+000\nT2');
+  await saveDialog(page, 'Add');
+  await expect(button(page, 'Add sections')).toBeFocused();
+
+  await button(page, 'Edit T1').click();
+  await field(page, 'Code').fill('North');
+  await saveDialog(page);
+  await button(page, 'Remove T2').click();
+  await saveDialog(page, 'Remove');
+  await expect(row(page, 'North')).toContainText('km 0+000 to 2+000');
+  await expect(button(page, 'All · 1')).toBeVisible();
 });

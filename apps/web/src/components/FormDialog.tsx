@@ -1,5 +1,5 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import type { FormEvent, ReactNode } from 'react';
+import { useEffect, useState, type FormEvent, type ReactNode } from 'react';
 import { useText } from '../i18n';
 import { ErrorAlert } from './ErrorAlert';
 
@@ -13,6 +13,14 @@ interface DialogProps {
 /** Mount it to open it. A stray click outside does not throw away what was typed. */
 export function Dialog({ title, onClose, size = 'md', children }: DialogProps) {
   const t = useText();
+  // Mantine hands the focus back only when a modal closes while still mounted.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(
+    () => () => {
+      if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
+    },
+    [opener],
+  );
   return (
     <Modal
       opened

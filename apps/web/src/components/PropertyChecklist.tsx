@@ -20,9 +20,7 @@ export function PropertyChecklist({ properties, value, onChange, noteOf, error }
   const t = useText();
   const [search, setSearch] = useState('');
   const matches = searchMatcher(search);
-  const found = properties.filter(({ code, block, description }) =>
-    matches(foldText(`${code} ${block} ${description}`)),
-  );
+  const found = properties.filter(({ code, block }) => matches(foldText(`${code} ${block}`)));
   const chosen = new Set(value);
 
   const choose = (some: readonly Property[], on: boolean) => {

@@ -5,7 +5,7 @@ import { useText } from '../i18n';
 export function ActionsHeading() {
   const t = useText();
   return (
-    <Table.Th w={1}>
+    <Table.Th w={1} className="row-actions">
       <VisuallyHidden>{t('common.actions')}</VisuallyHidden>
     </Table.Th>
   );
@@ -23,7 +23,7 @@ export function RowActions({
 }) {
   const t = useText();
   return (
-    <Table.Td className="figure" px={4}>
+    <Table.Td className="row-actions">
       <ActionIcon aria-label={t('common.editNamed', { name })} onClick={onEdit}>
         <Edit2 size={16} aria-hidden />
       </ActionIcon>

@@ -16,6 +16,26 @@ p {
   white-space: nowrap;
 }
 
+/* A row's buttons stay in reach while its table scrolls sideways. */
+.row-actions.row-actions {
+  position: sticky;
+  right: 0;
+  padding-inline: 4px;
+  background: var(--mantine-color-white);
+  white-space: nowrap;
+}
+
+@media (width < 48em) {
+  .row-actions {
+    box-shadow: inset 1px 0 var(--mantine-color-gray-3);
+  }
+}
+
+/* A fixed value, such as a project's currency, must still be readable. */
+.mantine-Input-input:disabled {
+  opacity: 1;
+}
+
 .pill-link {
   flex: none;
   padding: 9px 16px;

@@ -32,7 +32,7 @@ export const theme = createTheme({
   fontSizes: { xs: '0.8125rem', sm: '0.875rem', md: '0.9375rem' },
   headings: {
     sizes: {
-      h1: { fontSize: '1.875rem', fontWeight: '700', lineHeight: '1.2' },
+      h1: { fontSize: 'clamp(1.5rem, 6vw, 1.875rem)', fontWeight: '700', lineHeight: '1.2' },
       h2: { fontSize: '1.25rem', fontWeight: '600', lineHeight: '1.3' },
       h3: { fontSize: '1rem', fontWeight: '600', lineHeight: '1.4' },
     },
@@ -45,7 +45,9 @@ export const theme = createTheme({
   components: {
     ActionIcon: { defaultProps: { variant: 'subtle', radius: 'xl', size: 'lg' } },
     Anchor: { defaultProps: { c: 'indigo' } },
-    Badge: { defaultProps: { variant: 'light', tt: 'none', fw: 600, fz: 'xs', size: 'lg' } },
+    Badge: {
+      defaultProps: { variant: 'light', tt: 'none', fw: 600, fz: 'xs', size: 'lg', miw: 'max-content' },
+    },
     Button: { defaultProps: { radius: 'xl' } },
     Card: { defaultProps: { radius: 'lg', shadow: 'sm', padding: 'lg' } },
     Checkbox: { defaultProps: { radius: 'xs' } },
@@ -58,5 +60,9 @@ export const theme = createTheme({
 export const colourVariables: CSSVariablesResolver = () => ({
   variables: {},
   dark: {},
-  light: { '--mantine-color-dimmed': MUTED, '--mantine-color-placeholder': '#6E6E7B' },
+  light: {
+    '--mantine-color-dimmed': MUTED,
+    '--mantine-color-placeholder': '#6E6E7B',
+    '--mantine-color-disabled-color': MUTED,
+  },
 });

@@ -51,6 +51,10 @@ export function LineRow({ line, selected, onSelect, onEdit, onRemove }: Props) {
         <Text size="xs" c="dimmed">
           {[line.code, place, t(`terms.mode.${line.mode}`)].filter(Boolean).join(' · ')}
         </Text>
+        <Text size="xs" fw={600} hiddenFrom="sm">
+          {format.money(line.amount, currency)}
+          {item && ` · ${format.percent(item.approvedProgress)}`}
+        </Text>
       </Table.Td>
       <Table.Td className="figure">{measured ? format.quantity(line.quantity, line.unit) : '–'}</Table.Td>
       <Table.Td className="figure">{measured ? format.unitPrice(line.unitPrice, currency) : '–'}</Table.Td>

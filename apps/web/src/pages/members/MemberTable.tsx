@@ -16,7 +16,7 @@ export function MemberTable({ members, onEdit, onRemove }: Props) {
   const t = useText();
   const kind = propertyKind(useProject().type);
   return (
-    <TableCard label={t('common.tab.members')}>
+    <TableCard label={t('common.tab.members')} minWidth={720}>
       <Table.Thead>
         <Table.Tr>
           <Table.Th>{t('people.person')}</Table.Th>
