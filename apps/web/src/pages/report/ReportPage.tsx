@@ -27,15 +27,13 @@ export default function ReportPage() {
   const language = useLanguage();
   const project = useProject();
   const [filters, changeFilters] = useAddressFilters([...SELECTION_FILTERS, 'movedOnly', 'annex']);
+  const thisMonth = monthPeriod(project.timeZone, 0);
   const presets = [
-    { label: t('report.thisMonth'), period: monthPeriod(project.timeZone, 0) },
+    { label: t('report.thisMonth'), period: thisMonth },
     { label: t('report.lastMonth'), period: monthPeriod(project.timeZone, -1) },
     { label: t('report.allTime'), period: { from: '', to: '' } },
   ];
-  const dated = filters.from !== undefined || filters.to !== undefined;
-  const period = dated
-    ? { from: filters.from ?? '', to: filters.to ?? '' }
-    : monthPeriod(project.timeZone, 0);
+  const period = { from: filters.from ?? thisMonth.from, to: filters.to ?? thisMonth.to };
   const selection = selectionQuery({ ...filters, ...period });
   const valid = !isBackwards(selection);
   const movedOnly = filters.movedOnly ? filters.movedOnly === 'true' : project.itemCount > SHORT_BUDGET;
@@ -83,12 +81,7 @@ export default function ReportPage() {
                 </Chip>
               ))}
             </Group>
-            <SelectionFields
-              project={project}
-              selection={selection}
-              onChange={(changes) => changeFilters({ ...period, ...changes })}
-              withCapturer
-            />
+            <SelectionFields project={project} selection={selection} onChange={changeFilters} withCapturer />
             <Group mt={4}>
               <Checkbox
                 label={t('report.movedOnly')}
