@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { pastLimit, unreadable } from '../files/refusals';
 import type { Concept, Database, Part } from './records';
 
-export const DEEPEST = 40;
+const DEEPEST = 40;
 
 /** "MO%AUX" is a percentage of the earlier resources whose codes start with "MO". */
 export const percentageMask = (code: string): string | undefined => /^([^%&]*)[%&]/.exec(code)?.[1];

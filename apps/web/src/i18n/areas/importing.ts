@@ -172,7 +172,7 @@ export const importing = defineArea(
     confirm: 'Importar presupuesto',
     imported: 'Presupuesto importado',
     export: 'Exportar',
-    quote: 'Presupuesto (opcional)',
+    quote: 'Cotización (opcional)',
     quoteHint: 'Copia sus filas de una hoja de cálculo y pégalas aquí.',
     uploading: 'Subiendo…',
     reading: 'Leyendo…',

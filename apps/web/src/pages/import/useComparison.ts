@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { callRoute } from '../../api/callRoute';
 
-export type ImportRequest = Omit<BudgetImport, 'keepProtected' | 'budgetStamp'>;
+type ImportRequest = Omit<BudgetImport, 'keepProtected' | 'budgetStamp'>;
 
 export const asJsonFile = (request: Partial<BudgetImport>): Blob => new Blob([JSON.stringify(request)]);
 
