@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { createApp, type AppSettings } from './app';
 import { servePlatform } from './http/pages';
+import { collectUploadGarbage } from './http/uploadGarbage';
 import type { Services } from './services';
 import { sweep } from './sweep';
 
@@ -49,6 +50,7 @@ export async function runServer(
   addRoutes?: (app: FastifyInstance) => unknown,
 ): Promise<string> {
   const app = await createApp(services, settings);
+  collectUploadGarbage(app);
   await servePlatform(app);
   await addRoutes?.(app);
   await app.listen({ host: settings.host, port: settings.port });

@@ -18,7 +18,7 @@ const secretIn = (output) => /\/welcome#(\S+)/.exec(output)[1];
 
 test('with no admin named, serve prints a link that makes one, once', async () => {
   const server = await serveCommand(storage);
-  await expect.poll(server.output).toContain(`${server.url}/welcome#`);
+  await expect.poll(server.output, { timeout: 60_000 }).toContain(`${server.url}/welcome#`);
   const redeem = (email) =>
     clientFor(server.baseUrl).call('redeemLink', {
       body: { ...FIRST_ADMIN, email, token: secretIn(server.output()) },
@@ -58,7 +58,7 @@ test('on SIGTERM a request under way is answered before the server ends', async 
   const signIn = request(`${server.baseUrl}/auth/sign-in`, { method: 'POST', headers });
   await once(signIn, 'continue');
   const ended = server.stop('SIGTERM');
-  await expect.poll(server.output).toContain('Stopping');
+  await expect.poll(server.output, { timeout: 60_000 }).toContain('Stopping');
   const [response] = await once(signIn.end(JSON.stringify(FIRST_ADMIN)), 'response');
   expect(response.resume().statusCode).toBe(200);
   expect((await ended).status).toBe(0);

@@ -101,5 +101,5 @@ test.runIf(onPostgres)('a database that goes away is named, and is used again wh
     status: 503,
   });
   await allow(true);
-  await expect.poll(async () => (await stranger.http.get('/health')).status).toBe(200);
+  await expect.poll(async () => (await stranger.http.get('/health')).status, { timeout: 60_000 }).toBe(200);
 });

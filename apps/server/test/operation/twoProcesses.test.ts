@@ -1,4 +1,5 @@
 import { NetworkError } from '@progress/api';
+import pLimit from 'p-limit';
 import { expect, onTestFinished, test } from 'vitest';
 import { connect } from '../../src/database/connect';
 import { serveCommand, WITH_FIRST_ADMIN } from '../support/commandLine';
@@ -28,19 +29,17 @@ test('two processes start on one empty database, share the work, and lose nothin
       return step(admin).catch((again) => expect(again.code).toBe('session_reviewed'));
     });
 
-  await Promise.all(
-    Array.from({ length: SESSIONS }, async (_, index) => {
-      const [one, other] = index % 2 ? [viaDoomed, admin] : [admin, viaDoomed];
-      const session = await makeSession(project, [[project.items[0], 1, { photos: 2 }]]);
-      const { params, record } = session;
-      await via(one, (client) => uploadPhotos(client, session));
-      await via(other, (client) => client.call('sendSession', { params, body: record }));
-      await via(one, async (client) =>
-        approve(client, { params, ...(await admin.call('getSession', { params })) }),
-      );
-      if (++approvals === 2) await doomed.stop('SIGKILL');
-    }),
-  );
+  await pLimit(8).map(Array(SESSIONS).keys(), async (index) => {
+    const [one, other] = index % 2 ? [viaDoomed, admin] : [admin, viaDoomed];
+    const session = await makeSession(project, [[project.items[0], 1, { photos: 2 }]]);
+    const { params, record } = session;
+    await via(one, (client) => uploadPhotos(client, session));
+    await via(other, (client) => client.call('sendSession', { params, body: record }));
+    await via(one, async (client) =>
+      approve(client, { params, ...(await admin.call('getSession', { params })) }),
+    );
+    if (++approvals === 5) await doomed.stop('SIGKILL');
+  });
 
   expect(takeovers).toBeGreaterThan(0);
   expect((await admin.call('getProject', { params: project.params })).executedAmount).toBe(24_003);

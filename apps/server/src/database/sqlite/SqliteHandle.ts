@@ -4,7 +4,8 @@ import { LRUCache } from 'lru-cache';
 
 // In characters of SQL, which is what a statement's memory follows.
 const STATEMENT_CACHE_SIZE = 200_000;
-const PAGE_CACHE_KIB = 8_000;
+// Small, because the system caches the same file.
+const PAGE_CACHE_KIB = 2_000;
 
 /** One connection to the database file, which keeps its prepared statements. */
 export class SqliteHandle {
