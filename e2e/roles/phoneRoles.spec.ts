@@ -118,6 +118,11 @@ test("an architect follows one item through time, with everyone's values, notes 
   await expect(viewer).toContainText('North half poured');
   await button(viewer, 'Next photo').click();
   await expect(viewer).toContainText('South half poured');
+  await page.mouse.move(80, 400);
+  await page.mouse.down();
+  await page.mouse.move(300, 400, { steps: 8 });
+  await page.mouse.up();
+  await expect(viewer).toContainText('Photo 1 of 2');
   await button(viewer, 'Close').click();
 
   await phone.setOffline(true);

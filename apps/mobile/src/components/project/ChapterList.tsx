@@ -6,7 +6,7 @@ import { useText } from '@/i18n/useText';
 import { colors, spacing } from '@/theme/tokens';
 import { ChapterRow } from './ChapterRow';
 
-const SHOWN_AT_FIRST = 6;
+const SHOWN_AT_FIRST = 8;
 const SHOWN_ON_REQUEST = 30;
 
 interface Props {
@@ -18,12 +18,14 @@ interface Props {
 /** One level of chapters. Those inside are drawn only once opened, and a lone chapter starts open. */
 export function ChapterList({ chapters, ...shared }: Props) {
   const t = useText();
-  const [shown, setShown] = useState(
-    chapters.length <= SHOWN_AT_FIRST + 2 ? SHOWN_AT_FIRST + 2 : SHOWN_AT_FIRST,
-  );
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const [opened, setOpened] = useState(new Map<string, boolean>());
   const more = Math.min(chapters.length - shown, SHOWN_ON_REQUEST);
   const { currency, onOpenItems } = shared;
+  const row = {
+    currency,
+    hasArrows: Boolean(onOpenItems) || chapters.some(({ children }) => children.length > 0),
+  };
 
   return (
     <View>
@@ -31,14 +33,14 @@ export function ChapterList({ chapters, ...shared }: Props) {
         const { chapter, children } = branch;
         if (children.length === 0) {
           const openItems = onOpenItems && (() => onOpenItems(chapter));
-          return <ChapterRow key={chapter} branch={branch} currency={currency} onPress={openItems} />;
+          return <ChapterRow key={chapter} branch={branch} {...row} onPress={openItems} />;
         }
         const isOpen = opened.get(chapter) ?? chapters.length === 1;
         return (
           <View key={chapter}>
             <ChapterRow
               branch={branch}
-              currency={currency}
+              {...row}
               isOpen={isOpen}
               onPress={() => setOpened(new Map(opened).set(chapter, !isOpen))}
             />

@@ -12,10 +12,12 @@ interface Props {
   currency: string;
   /** Undefined for a chapter with none inside it. */
   isOpen?: boolean;
+  /** Whether any row beside it has an arrow, so that the percentages line up. */
+  hasArrows: boolean;
   onPress?: () => void;
 }
 
-export function ChapterRow({ branch, currency, isOpen, onPress }: Props) {
+export function ChapterRow({ branch, currency, isOpen, hasArrows, onPress }: Props) {
   const t = useText();
   const format = useFormat();
   const name = branch.name || t('project.noChapter');
@@ -33,12 +35,14 @@ export function ChapterRow({ branch, currency, isOpen, onPress }: Props) {
           {name}
         </AppText>
 
-        {onPress && (
-          <Icon name={isOpen === undefined ? 'chevron-right' : fold} size={18} color={colors.muted} />
+        <AppText variant="title">{format.percent(progress)}</AppText>
+        {hasArrows && (
+          <View style={styles.arrow}>
+            {onPress && (
+              <Icon name={isOpen === undefined ? 'chevron-right' : fold} size={18} color={colors.muted} />
+            )}
+          </View>
         )}
-        <AppText variant="title" style={styles.percent}>
-          {format.percent(progress)}
-        </AppText>
       </View>
       <ThinBar progress={progress} />
       <AppText variant="caption" tone="muted">
@@ -69,6 +73,6 @@ export function ChapterRow({ branch, currency, isOpen, onPress }: Props) {
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
-  percent: { marginLeft: 'auto', flexShrink: 0, paddingLeft: spacing.sm },
+  name: { flex: 1, paddingRight: spacing.sm },
+  arrow: { width: 18 },
 });

@@ -15,6 +15,7 @@ export function PropertyCard({ icon, ...choice }: PropertyChoice & { icon: IconN
       <ListCard
         icon={selected === undefined ? icon : tick}
         tone={tone}
+        keepIcon={selected !== undefined}
         title={property.code}
         details={[stateName, property.description]}
         progress={progress}

@@ -28,7 +28,9 @@ export function FigureRow({ icon, tone, title, detail, figure, onPress }: Props)
           <AppText numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
-          <AppText variant="title">{figure}</AppText>
+          <AppText variant="title" style={styles.figure}>
+            {figure}
+          </AppText>
         </View>
         {detail ? (
           <AppText variant="caption" tone="muted">
@@ -49,6 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   texts: { flex: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   title: { flexShrink: 1 },
+  figure: { marginLeft: 'auto' },
 });

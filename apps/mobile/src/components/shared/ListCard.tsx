@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type Tone } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -15,16 +15,30 @@ interface Props {
   trailing?: ReactNode;
   progress?: number;
   tone?: Tone;
+  /** For an icon that says something the words do not. */
+  keepIcon?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }
 
-export function ListCard({ icon, title, details = [], trailing, progress, tone, onPress, children }: Props) {
+export function ListCard({
+  icon,
+  title,
+  details = [],
+  trailing,
+  progress,
+  tone,
+  keepIcon,
+  onPress,
+  children,
+}: Props) {
+  // With large text, the words need the icon's room.
+  const hasRoom = useWindowDimensions().fontScale < 1.5 || !trailing || keepIcon;
   const detail = details.filter(Boolean).join(' · ');
   return (
     <Card onPress={onPress}>
       <View style={styles.row}>
-        <IconWell icon={icon} tone={tone} />
+        {hasRoom && <IconWell icon={icon} tone={tone} />}
         <View style={styles.texts}>
           <AppText variant="title" numberOfLines={3}>
             {title}

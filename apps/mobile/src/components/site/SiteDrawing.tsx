@@ -21,6 +21,7 @@ interface Props {
 }
 
 const GRID_STEP = 24;
+const LEGEND_HEIGHT = 24;
 
 function gridPath(width: number, height: number) {
   const steps = (length: number) =>
@@ -37,7 +38,7 @@ export function SiteDrawing({ fence, positions, height = 180 }: Props) {
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const drawing = useMemo(
-    () => (width > 0 ? drawSite(fence, { width, height }, positions) : null),
+    () => (width > 0 ? drawSite(fence, { width, height: height - LEGEND_HEIGHT }, positions) : null),
     [fence, width, height, positions],
   );
 
@@ -66,13 +67,11 @@ export function SiteDrawing({ fence, positions, height = 180 }: Props) {
               );
             })}
           </Svg>
-          <View style={styles.scale}>
-            <AppText variant="caption" tone="muted" allowFontScaling={false}>
+          <View style={styles.legend}>
+            <View style={[styles.scaleBar, { width: drawing.scaleBar.px }]} />
+            <AppText variant="caption" tone="muted" allowFontScaling={false} style={styles.scale}>
               {format.distance(drawing.scaleBar.metres)}
             </AppText>
-            <View style={[styles.scaleBar, { width: drawing.scaleBar.px }]} />
-          </View>
-          <View style={styles.north}>
             <Icon name="navigation-2" size={14} color={colors.muted} />
             <AppText variant="caption" tone="muted" allowFontScaling={false}>
               {t('site.north')}
@@ -86,7 +85,15 @@ export function SiteDrawing({ fence, positions, height = 180 }: Props) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: '#F6F7FC' },
-  scale: { position: 'absolute', left: spacing.md, bottom: spacing.md },
+  legend: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: spacing.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  scale: { flex: 1 },
   scaleBar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.muted },
-  north: { position: 'absolute', top: spacing.md, right: spacing.md, alignItems: 'center' },
 });

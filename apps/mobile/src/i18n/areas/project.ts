@@ -61,7 +61,7 @@ const es: typeof en = {
   sessions: 'Sesiones',
   start: 'Iniciar avance',
   refresh: 'Actualizar la obra',
-  updated: 'Al %{date}',
+  updated: 'Sincronizada %{date}',
   gone: 'Esto ya no está en el teléfono',
   goneHint: 'Se quitó de la obra, o se eliminó la descarga. Regresa para ver lo que hay.',
   notice: {
