@@ -18,9 +18,10 @@ export function linesToColumns(lines: readonly Omit<BudgetLine, 'amount'>[]): Li
   };
 }
 
-export function columnsToLines(columns: LineColumns): BudgetLine[] {
+/** Reads lines one at a time, which must be in order, for a budget too large to expand in one go. */
+export function lineReader(columns: LineColumns): (id: string, index: number) => BudgetLine {
   let position = 0;
-  return columns.id.map((id, index) => {
+  return (id, index) => {
     const cell = <Value>(column: Value[]): Value => {
       const value = column[index];
       if (value === undefined) throw new RangeError('The columns of the bundle differ in length');
@@ -42,5 +43,5 @@ export function columnsToLines(columns: LineColumns): BudgetLine[] {
       unitPrice,
       amount: lineAmount(quantity, unitPrice),
     };
-  });
+  };
 }

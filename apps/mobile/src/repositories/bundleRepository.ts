@@ -1,4 +1,4 @@
-import { columnsToLines, type Bundle, type BudgetLine } from '@progress/api';
+import { lineReader, type Bundle, type BudgetLine } from '@progress/api';
 import { foldText, naturalSortKey } from '@progress/domain';
 import { and, eq, or } from 'drizzle-orm';
 import { isAmong, putRows } from '@/db/bulk';
@@ -27,9 +27,10 @@ export async function storeBudget(
   onProgress: (fraction: number) => void,
 ): Promise<void> {
   const projectId = bundle.project.id;
-  const lines = columnsToLines(bundle.lines);
+  const readLine = lineReader(bundle.lines);
+  const lines: BudgetLine[] = [];
   const valueCount = bundle.progress.reduce((count, { lineIds }) => count + lineIds.length, 0);
-  const report = (rows: number) => onProgress(Math.min(rows / (lines.length + valueCount), 1));
+  const report = (rows: number) => onProgress(Math.min(rows / (bundle.lines.id.length + valueCount), 1));
 
   await (bundle.full ? clearBudget(tx, projectId) : applyRemovals(tx, bundle));
   await putRows(tx, houseModels, bundle.models, (model) => ({ ...model, projectId }));
@@ -38,7 +39,13 @@ export async function storeBudget(
     sortKey: naturalSortKey(property.code),
     searchText: foldText(`${property.code} ${property.description}`),
   }));
-  await putRows(tx, budgetLines, lines, (line) => lineRow(projectId, line), report);
+  const toLineRow = (id: string) => {
+    const line = readLine(id, lines.length);
+    lines.push(line);
+    const searchText = foldText(`${line.code} ${line.description} ${line.chapter}`);
+    return Object.assign(line, { projectId, searchText });
+  };
+  await putRows(tx, budgetLines, bundle.lines.id, toLineRow, report);
   await storeApprovedValues(tx, bundle, lines, (count) => report(lines.length + count));
   await putRows(
     tx,
@@ -58,12 +65,6 @@ export async function storeBudget(
     await sumChapters(tx, projectId);
   }
 }
-
-const lineRow = (projectId: string, line: BudgetLine) => ({
-  ...line,
-  projectId,
-  searchText: foldText(`${line.code} ${line.description} ${line.chapter}`),
-});
 
 async function applyRemovals(tx: Transaction, { project, removed, pending }: Bundle): Promise<void> {
   const { propertyIds, lineIds } = removed;

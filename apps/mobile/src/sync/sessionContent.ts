@@ -51,9 +51,10 @@ function remainderOf(entry: WholeEntry, earlier: StoredEntry): WholeEntry[] {
   const photos = entry.photos.filter(({ id }) => !earlier.photos.some((photo) => photo.id === id));
   if (entry.value > earlier.value) {
     const value = entry.mode === 'units' ? subtractExact(entry.value, earlier.value) : entry.value;
-    return [{ ...entry, value, photos }];
+    return [{ ...entry, value, typedText: null, photos }];
   }
-  // New photos or a new note go on, and claim no progress.
-  const hasNews = photos.length > 0 || ![earlier.note, ''].includes(entry.note.trim());
-  return hasNews ? [{ ...entry, value: 0, photos }] : [];
+  // Fewer units may be a correction or further work, so they are kept as text that claims nothing yet.
+  const fewerUnits = entry.mode === 'units' && entry.value > 0 && entry.value < earlier.value;
+  const hasNews = fewerUnits || photos.length > 0 || ![earlier.note, ''].includes(entry.note.trim());
+  return hasNews ? [{ ...entry, value: 0, typedText: fewerUnits ? String(entry.value) : null, photos }] : [];
 }

@@ -39,7 +39,6 @@ export async function splitReviewed(
       ...entry,
       id: tools.newId(),
       sessionId,
-      typedText: null,
       valueBefore,
       progressAfter,
       executedAmount,

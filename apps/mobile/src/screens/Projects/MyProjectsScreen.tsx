@@ -42,7 +42,7 @@ export function MyProjectsScreen({ navigation }: ScreenProps<'MyProjects'>) {
       title={t('myProjects.title')}
       actions={
         <>
-          {data?.projects.length !== 0 && <RoundButton icon="download" {...toDownloads} />}
+          {data && data.projects.length > 0 && <RoundButton icon="download" {...toDownloads} />}
           <RoundButton
             icon="settings"
             label={t('settings.title')}

@@ -83,10 +83,22 @@ test.each([0, 1])(
   },
 );
 
+test('fewer units than an approved version had are neither claimed nor thrown away', async () => {
+  const { admin, phone, id, ready, stored } = await afterLostReply();
+  await reopenSession(phone, id);
+  await ready([[SLAB, 2]]);
+  await approve(admin, await stored(id));
+
+  expect(await sendSession(phone, id)).toEqual({ code: 'earlier_version_reviewed' });
+  const [rest] = await listUnsentSessions(phone.db);
+  expect((await phone.session(rest.id)).entries).toMatchObject([{ value: 0, typedText: '2' }]);
+  expect(await sendSession(phone, rest.id)).toEqual({ code: 'nothing_to_send' });
+});
+
 test('an edit that adds nothing to an approved version gives way to it', async () => {
   const { admin, phone, id, ready, stored } = await afterLostReply();
   await reopenSession(phone, id);
-  await ready([[SLAB, 4]]);
+  await ready([[PAINT, 30]]);
   await approve(admin, await stored(id));
   expect(await sendSession(phone, id)).toBeNull();
   expect(await listUnsentSessions(phone.db)).toEqual([]);
