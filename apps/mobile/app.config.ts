@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
-const { SERVER_URL, GOOGLE_MAPS_API_KEY, WEB_BASE_PATH, APP_ID = 'app.constructionprogress' } = process.env;
+const APP_ID = process.env.APP_ID ?? 'app.constructionprogress';
+const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 
 const PERMISSION_REASONS = {
   en: {
@@ -85,8 +86,8 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     'expo-sqlite',
   ],
-  experiments: { baseUrl: WEB_BASE_PATH },
-  extra: { serverUrl: SERVER_URL, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
+  extra: { serverUrl: process.env.SERVER_URL, hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
 export default config;

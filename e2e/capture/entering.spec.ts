@@ -180,10 +180,13 @@ test('4,000 items mount a bounded number of cards, and are searched without acce
   );
   await startCapture(page);
   const cards = page.getByRole('group');
-  await cards.first().hover();
+  await cards.first().getByRole('textbox').click();
   for (let turn = 0; turn < 10; turn++) await page.mouse.wheel(0, 20_000);
   await expect(itemCard(page, 'Partida 0')).toHaveCount(0);
   expect(await cards.count()).toBeLessThan(30);
+  // The focused field's card now shows another item, which must not get the typing.
+  await page.keyboard.type('9');
+  await expect(page.getByText('0 items changed')).toBeVisible();
 
   await page.getByRole('searchbox').fill('roca EXCAVACION');
   await expect(page.getByRole('button', { name: /Tramo 7/ })).toBeVisible();

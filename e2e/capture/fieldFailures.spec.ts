@@ -8,7 +8,7 @@ import {
   takePhotos,
   thumbnails,
 } from '../steps/capture';
-import { goBack, openProject } from '../steps/projects';
+import { goBack, openProject, signIn } from '../steps/projects';
 import { expect, northOfSite, test } from '../support/fixtures';
 import { siteVisit } from './siteVisit';
 
@@ -16,22 +16,26 @@ const [SLAB, PAINT] = ['Concrete slab', 'Interior painting'];
 /** Nothing on the screen marks the end of a save, so a kill leaves it this long. */
 const SAVE_ALLOWANCE_MS = 1_500;
 
-async function killAndResume(phone, project) {
+async function killAndResume({ phone, project, user }) {
   await phone.kill();
   const page = await phone.launch();
+  // Chromium writes localStorage late, so a kill this soon after signing in can lose the sign-in. Work is in SQLite.
+  const password = page.getByLabel('Password', { exact: true });
+  await password.or(page.getByRole('heading', { name: 'My projects' })).waitFor();
+  if (await password.isVisible()) await signIn(page, user);
   await openProject(page, project.name);
   await startCapture(page);
   return page;
 }
 
 test('F1 a value whose field was never left is there after a kill', async ({ site, newPhone }) => {
-  const { page, phone, project } = await siteVisit({ site, newPhone });
-  await phone.setOffline(true);
+  const visit = await siteVisit({ site, newPhone });
+  const { page } = visit;
   await startCapture(page);
   await itemCard(page, SLAB).getByRole('textbox').pressSequentially('12,');
   await page.waitForTimeout(SAVE_ALLOWANCE_MS);
 
-  const reopened = await killAndResume(phone, project);
+  const reopened = await killAndResume(visit);
   await expect(itemCard(reopened, SLAB).getByRole('textbox')).toHaveValue('12,');
 });
 
@@ -39,14 +43,15 @@ test('F2 after a kill with the camera open the draft returns, and every photo th
   site,
   newPhone,
 }) => {
-  const { page, phone, project, received } = await siteVisit({ site, newPhone });
+  const visit = await siteVisit({ site, newPhone });
+  const { page, received } = visit;
   await startCapture(page);
   await button(await enterValue(page, SLAB, 4), 'Take photos').click();
   await button(page, 'Take photo').click();
   await expect(thumbnails(page)).toHaveCount(1);
   await button(page, 'Take photo').click();
 
-  const reopened = await killAndResume(phone, project);
+  const reopened = await killAndResume(visit);
   await expect(itemCard(reopened, SLAB).getByRole('textbox')).toHaveValue('4');
   const photoCount = await thumbnails(reopened).count();
   expect(photoCount).toBeGreaterThan(0);

@@ -20,7 +20,7 @@ export function PhotoNotices({ sessionId }: { sessionId: string }) {
   const reasons = refused.flatMap(({ state, description }) =>
     state === 'held' || state === 'storing'
       ? []
-      : `${shorten(description)}: ${t(`camera.refused.${state}`, FIGURES)}`,
+      : `${t(`camera.refused.${state}`, FIGURES)} (${shorten(description)})`,
   );
 
   if (refused.length > 0) {

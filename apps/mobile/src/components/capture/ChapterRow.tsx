@@ -39,7 +39,13 @@ export function ChapterRow({ chapter, onFold }: { chapter: ChapterHeading; onFol
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   title: { flex: 1 },
   outermost: { fontSize: 17, fontWeight: '700' },
 });

@@ -57,8 +57,7 @@ export const ItemCard = memo(function ItemCard({
 
   return (
     <View role="group" aria-label={item.description} style={styles.slot}>
-      {/* The list reuses cards, and a focused field must never pass to another item. */}
-      <Card key={item.id} style={[styles.card, change && styles.changed]}>
+      <Card style={[styles.card, change && styles.changed]}>
         <ItemSummary item={item} value={change?.value ?? 0} lastApproved={lastApproved} />
         {takesInput && (
           <>
@@ -72,7 +71,7 @@ export const ItemCard = memo(function ItemCard({
             ) : (
               <ValueField {...field} />
             )}
-            {item.mode === 'percent' && <PercentSlider {...field} />}
+            {item.mode === 'percent' && <PercentSlider key={item.id} {...field} />}
             {change && overlapsPending(item, change.value) && <OverlapWarning mode={item.mode} />}
             <View style={styles.actions}>
               <View style={styles.outcome} aria-live="polite">
@@ -117,7 +116,13 @@ export const ItemCard = memo(function ItemCard({
                 {note}
               </AppText>
             )}
-            <EntryPhotos title={item.description} fence={project} photos={photos} underWay={underWay} />
+            <EntryPhotos
+              key={entry?.id}
+              title={item.description}
+              fence={project}
+              photos={photos}
+              underWay={underWay}
+            />
           </>
         )}
       </Card>

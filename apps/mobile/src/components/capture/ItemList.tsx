@@ -1,10 +1,9 @@
 import { remainingValue, searchMatcher } from '@progress/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { EmptyCard } from '@/components/shared/EmptyCard';
-import { SearchField } from '@/components/shared/SearchField';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useText } from '@/i18n/useText';
 import type { LocalItem } from '@/repositories/budgetRepository';
@@ -27,7 +26,14 @@ const keyboardAwareScroll = (props: ScrollViewProps) => (
 );
 const isComplete = (item: LocalItem) => remainingValue(item) === 0;
 
-export function ItemList({ sheet, contents }: { sheet: CaptureSheet; contents: DraftContents }) {
+interface Props {
+  sheet: CaptureSheet;
+  contents: DraftContents;
+  query: string;
+  onQuery: (query: string) => void;
+}
+
+export const ItemList = memo(function ItemList({ sheet, contents, query, onQuery }: Props) {
   const t = useText();
   const { session, project, items } = sheet;
   const list = useRef<FlashListRef<ItemListRow>>(null);
@@ -37,11 +43,11 @@ export function ItemList({ sheet, contents }: { sheet: CaptureSheet; contents: D
     project.id,
     session.propertyId,
   );
-  const [typedQuery, setQuery] = useState('');
-  const query = useDeferredValue(typedQuery);
   // The changed items are those of the moment of choosing, so that a card stays while its field is emptied.
   const [{ filter, touchedIds }, setFilter] = useState({ filter: 'all' as ItemFilter, touchedIds: NONE });
-  const [folded, setFolded] = useState(NONE);
+  // A folded chapter must not hide what a new search finds.
+  const [folding, setFolding] = useState({ query, keys: NONE });
+  const folded = folding.query === query ? folding.keys : NONE;
   const [noted, setNoted] = useState<LocalItem | null>(null);
 
   const complete = useMemo(() => new Set(items.filter(isComplete)), [items]);
@@ -58,27 +64,25 @@ export function ItemList({ sheet, contents }: { sheet: CaptureSheet; contents: D
   }, [items, complete, query, filter, touchedIds, folded]);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
-  function narrow(next: ItemFilter, text: string) {
-    const { inputs } = useDraftStore.getState();
-    if (next !== filter) setFilter({ filter: next, touchedIds: draftTotals(contents, inputs).touchedIds });
-    setQuery(text);
-    setFolded(NONE);
+  function choose(next: ItemFilter) {
+    setFilter({
+      filter: next,
+      touchedIds: draftTotals(contents, useDraftStore.getState().inputs).touchedIds,
+    });
+    setFolding({ query, keys: NONE });
+  }
+  function showAll() {
+    choose('all');
+    onQuery('');
   }
   function fold(key: string) {
     const next = new Set(folded);
     if (!next.delete(key)) next.add(key);
-    setFolded(next);
+    setFolding({ query, keys: next });
   }
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('capture.search')}
-          value={typedQuery}
-          onChangeText={(text) => narrow(filter, text)}
-        />
-      </View>
       <FlashList
         ref={list}
         data={rows}
@@ -110,7 +114,7 @@ export function ItemList({ sheet, contents }: { sheet: CaptureSheet; contents: D
               contents={contents}
               completeCount={complete.size}
               filter={filter}
-              onChange={(next) => narrow(next, typedQuery)}
+              onChange={choose}
             />
           </View>
         }
@@ -118,7 +122,7 @@ export function ItemList({ sheet, contents }: { sheet: CaptureSheet; contents: D
           <EmptyCard
             icon="search"
             title={t('capture.noMatch')}
-            action={{ label: t('capture.showAll'), onPress: () => narrow('all', '') }}
+            action={{ label: t('capture.showAll'), onPress: showAll }}
           />
         }
       />
@@ -132,9 +136,8 @@ export function ItemList({ sheet, contents }: { sheet: CaptureSheet; contents: D
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   filters: { paddingBottom: spacing.md },
 });

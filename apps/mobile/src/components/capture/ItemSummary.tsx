@@ -24,7 +24,8 @@ interface Props {
 export function ItemSummary({ item, value, lastApproved }: Props) {
   const t = useText();
   const format = useFormat();
-  const [unfolded, setUnfolded] = useState(false);
+  const [unfoldedId, setUnfoldedId] = useState<string | null>(null);
+  const unfolded = unfoldedId === item.id;
   const { mode, approvedValue, pendingValue } = item;
   const isComplete = remainingValue(item) === 0;
   const isLong = item.description.length > LONG_DESCRIPTION;
@@ -40,7 +41,7 @@ export function ItemSummary({ item, value, lastApproved }: Props) {
           <AppText
             variant="title"
             numberOfLines={isLong && !unfolded ? 3 : undefined}
-            onPress={isLong ? () => setUnfolded(!unfolded) : undefined}
+            onPress={isLong ? () => setUnfoldedId(unfolded ? null : item.id) : undefined}
           >
             {item.description}
           </AppText>

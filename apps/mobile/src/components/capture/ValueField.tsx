@@ -1,6 +1,6 @@
 import { mayBeUnfinished, remainingValue, type TypedValue } from '@progress/domain';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { PillButton } from '@/components/shared/PillButton';
 import { TextField } from '@/components/shared/TextField';
@@ -26,6 +26,9 @@ export function ValueField({ item, text, typed, locked, onChange }: ValueProps) 
   const format = useFormat();
   const refusalText = useRefusalText();
   const [focused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  // The list reuses cards, and the keyboard must never pass to another item's field.
+  useLayoutEffect(() => input.current?.blur(), [item.id]);
   const byUnits = item.mode === 'units';
   const highest = byUnits ? remainingValue(item) : 100;
   const refusal =
@@ -33,6 +36,7 @@ export function ValueField({ item, text, typed, locked, onChange }: ValueProps) 
 
   return (
     <TextField
+      ref={input}
       label={
         byUnits
           ? t('capture.unitsLeft', { left: format.quantity(highest, item.unit) })

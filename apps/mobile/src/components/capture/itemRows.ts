@@ -21,15 +21,21 @@ const emptyChapter = (): Chapter => ({ items: [], itemCount: 0, children: new Ma
 /** Items under their nested chapters, each chapter once and where it first appears in the budget. */
 export function toItemRows(items: readonly LocalItem[], foldedKeys: ReadonlySet<string>): ItemListRow[] {
   const root = emptyChapter();
+  const byPath = new Map<string, LocalItem[]>();
   for (const item of items) {
+    const siblings = byPath.get(item.chapter);
+    if (siblings) siblings.push(item);
+    else byPath.set(item.chapter, [item]);
+  }
+  for (const [path, own] of byPath) {
     let chapter = root;
-    for (const title of chapterPath(item.chapter)) {
+    for (const title of chapterPath(path)) {
       const child = chapter.children.get(title) ?? emptyChapter();
       chapter.children.set(title, child);
-      child.itemCount += 1;
+      child.itemCount += own.length;
       chapter = child;
     }
-    chapter.items.push(item);
+    chapter.items = own;
   }
 
   const rows: ItemListRow[] = [];

@@ -2,7 +2,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { PhotoNotices } from '@/components/camera/PhotoNotices';
 import { CaptureFooter } from '@/components/capture/CaptureFooter';
 import { DraftGoneCard } from '@/components/capture/DraftGoneCard';
-import { ItemList } from '@/components/capture/ItemList';
+import { SearchableItems } from '@/components/capture/SearchableItems';
 import { LockBanner } from '@/components/location/LockBanner';
 import { SiteIndicator } from '@/components/location/SiteIndicator';
 import { Banner } from '@/components/shared/Banner';
@@ -61,7 +61,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
       }
     >
       {items.length > 0 ? (
-        <ItemList sheet={sheet} contents={contents} />
+        <SearchableItems sheet={sheet} contents={contents} />
       ) : (
         <EmptyCard icon="list" title={t('capture.noItems')} message={t('capture.noItemsHint')} />
       )}

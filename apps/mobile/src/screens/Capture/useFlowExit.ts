@@ -37,7 +37,11 @@ export function useFlowExit() {
   async function finish(review: DraftReview, addOthers?: () => Promise<string[] | null>) {
     const count = leftOutEvidence(review).length;
     const question = { title: t('finish.leftOutTitle'), message: t('finish.leftOutMessage', { count }) };
-    if (count > 0 && !(await askToConfirm({ ...question, confirmLabel: t('finish.finishAnyway') }))) return;
+    if (
+      count > 0 &&
+      !(await askToConfirm({ ...question, confirmLabel: t('finish.finishAnyway'), destructive: true }))
+    )
+      return;
     setBusy(true);
     const others = addOthers ? await addOthers() : [];
     const sessionIds = [review.session.id, ...(others ?? [])];

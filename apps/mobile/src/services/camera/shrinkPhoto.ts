@@ -1,7 +1,6 @@
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE_PX } from '@progress/domain';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import pLimit from 'p-limit';
-import { releaseTemporaryPicture } from './temporaryPicture';
 
 // A decoded 48-megapixel picture takes 192 MB.
 const oneAtATime = pLimit(1);
@@ -25,14 +24,8 @@ export function shrinkPhoto(uri: string): Promise<string> {
       }
       return (await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY })).uri;
     } finally {
-      rendered.forEach(releaseImage);
+      rendered.forEach((image) => image.release());
       context.release();
     }
   });
-}
-
-function releaseImage(image: ImageRef): void {
-  // In a browser each rendering also holds a blob, which `release` leaves behind.
-  if ('uri' in image && typeof image.uri === 'string') releaseTemporaryPicture(image.uri);
-  image.release();
 }
