@@ -1,14 +1,13 @@
 import booleanPointInPolygon from '@turf/boolean-point-in-polygon';
-import distance from '@turf/distance';
-import nearestPointOnLine from '@turf/nearest-point-on-line';
+import { metresBetween, nearestOnPaths, type Path } from './pathSearch';
+
+export type { Path };
 
 export interface LatLng {
   lat: number;
   lng: number;
 }
 
-/** GeoJSON order: longitude, then latitude. */
-export type Path = number[][];
 export type SimpleShape =
   | { type: 'LineString'; coordinates: Path }
   | { type: 'MultiLineString'; coordinates: Path[] }
@@ -24,7 +23,6 @@ export interface Fence {
 }
 
 export const DEFAULT_FENCE_RADIUS_M = 150;
-const METRES = { units: 'meters' } as const;
 // The edge is inside, and floating point must not push it out.
 const EDGE_TOLERANCE_M = 0.001;
 
@@ -46,11 +44,7 @@ export function shapePoints(shape: SiteShape): Path {
   return [...lines, ...polygons.flat()].flat();
 }
 
-export const haversineM = (a: LatLng, b: LatLng): number => distance([a.lng, a.lat], [b.lng, b.lat], METRES);
-
-function nearestOnPath(coordinates: Path, { lat, lng }: LatLng) {
-  return nearestPointOnLine({ type: 'LineString', coordinates }, [lng, lat], METRES).properties;
-}
+export const haversineM = (a: LatLng, b: LatLng): number => metresBetween([a.lng, a.lat], [b.lng, b.lat]);
 
 /** Metres to the site's point, or to its shape: 0 inside a polygon. */
 export function distanceToSiteM(fence: Fence, position: LatLng): number {
@@ -59,9 +53,7 @@ export function distanceToSiteM(fence: Fence, position: LatLng): number {
   const point = [position.lng, position.lat];
   if (polygons.some((coordinates) => booleanPointInPolygon(point, { type: 'Polygon', coordinates })))
     return 0;
-  return Math.min(
-    ...[...lines, ...polygons.flat()].map((path) => nearestOnPath(path, position).pointDistance),
-  );
+  return nearestOnPaths([...lines, ...polygons.flat()], point).distanceM;
 }
 
 export function isWithinFence(fence: Pick<Fence, 'geofenceRadiusM'>, distanceM: number): boolean {
@@ -72,10 +64,8 @@ export function isWithinFence(fence: Pick<Fence, 'geofenceRadiusM'>, distanceM: 
 export function stationM(fence: Pick<Fence, 'siteShape'>, position: LatLng): number | null {
   if (!fence.siteShape) return null;
   const { lines, polygons } = shapeParts(fence.siteShape);
-  const [line] = lines;
-  return line && lines.length === 1 && polygons.length === 0
-    ? nearestOnPath(line, position).totalDistance
-    : null;
+  if (lines.length !== 1 || polygons.length > 0) return null;
+  return nearestOnPaths(lines, [position.lng, position.lat]).alongM;
 }
 
 /** 3200 reads "km 3+200". */
