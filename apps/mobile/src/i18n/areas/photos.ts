@@ -13,7 +13,7 @@ const en = {
   seeAll: 'See all',
   seeAllLabel: 'See all photos',
   none: 'No approved photos yet',
-  noneHint: 'Photos appear here once the progress they show is approved. Pull down to check for news.',
+  noneHint: 'Photos appear here once the progress they show is approved.',
 };
 
 const es: typeof en = {
@@ -31,7 +31,7 @@ const es: typeof en = {
   seeAll: 'Ver todas',
   seeAllLabel: 'Ver todas las fotos',
   none: 'Aún no hay fotos aprobadas',
-  noneHint: 'Las fotos aparecen aquí cuando se aprueba su avance. Desliza hacia abajo para actualizar.',
+  noneHint: 'Las fotos aparecen aquí cuando se aprueba su avance.',
 };
 
 export const photos = { en, es };

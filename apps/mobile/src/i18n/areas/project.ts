@@ -22,7 +22,7 @@ const en = {
   fenceShape: 'Capture is allowed within %{distance} of the outline.',
   chapters: 'Progress by chapter',
   noChapter: 'No chapter',
-  noBudget: 'This has no budget items yet. They are added on the web platform.',
+  noBudget: 'There are no budget items yet. They are added on the web platform.',
   partOf: '%{part} of %{whole}',
   showMore: 'Show %{count} more',
   allItems: 'All items',
