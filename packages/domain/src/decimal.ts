@@ -10,7 +10,12 @@ const MICROS = 10 ** LIMITS.decimalPlaces;
 
 /** round(a × b ÷ divisor), half up, with no floating-point step. */
 export function roundedProduct(a: number, b: number, divisor = 1): number {
-  return new Whole(a).times(b).div(divisor).toNumber();
+  const product = a * b;
+  // Whole numbers multiply exactly, and most lines of a 60,000-line budget have them.
+  if (divisor === 1 && Number.isInteger(a) && Number.isInteger(b) && Number.isSafeInteger(product))
+    return product;
+  const exact = new Whole(a).times(b);
+  return (divisor === 1 ? exact.round() : exact.div(divisor)).toNumber();
 }
 
 export const addExact = (a: number, b: number): number => new Big(a).plus(b).toNumber();
