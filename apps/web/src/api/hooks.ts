@@ -42,7 +42,8 @@ export function useRoutePages<Name extends PagedRoute>(
     queryKey: [name, input, 'pages'],
     initialPageParam: undefined as string | undefined,
     queryFn: async ({ pageParam: cursor, signal }) => {
-      const query = { ...(input as { query?: object }).query, cursor };
+      const { query: filter }: { query?: object } = input;
+      const query = { ...filter, cursor };
       const page: unknown = await callRoute(name, { ...input, query }, { signal });
       return page as { items: PageItem<Name>[]; next: string | null };
     },
