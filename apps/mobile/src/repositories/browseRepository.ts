@@ -1,15 +1,8 @@
 import { CHAPTER_SEPARATOR, foldText, itemIdFor, type ChapterFigures } from '@progress/domain';
-import { and, eq, isNull, min, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, min, or, sql, type SQL } from 'drizzle-orm';
 import type { Reader } from '@/db/database';
 import { approvedValues, budgetLines, propertyKeyOf } from '@/db/schema';
-import { listItems, readProperty, type LocalItem } from './budgetRepository';
-
-const ownedBy = (projectId: string, modelId: string | null, propertyId: string | null) =>
-  and(
-    eq(budgetLines.projectId, projectId),
-    modelId === null ? isNull(budgetLines.modelId) : eq(budgetLines.modelId, modelId),
-    propertyId === null ? isNull(budgetLines.propertyId) : eq(budgetLines.propertyId, propertyId),
-  );
+import { linesOf, listItems, readProperty, type LocalItem } from './budgetRepository';
 
 /** Reads a property's lines in budget order: its model's, then its own. */
 async function acrossOwners<Row>(
@@ -19,8 +12,8 @@ async function acrossOwners<Row>(
   read: (owner: SQL | undefined) => Promise<Row[]>,
 ): Promise<Row[]> {
   const modelId = propertyId && (await readProperty(db, projectId, propertyId))?.modelId;
-  const ofModel = modelId ? await read(ownedBy(projectId, modelId, null)) : [];
-  return [...ofModel, ...(await read(ownedBy(projectId, null, propertyId)))];
+  const ofModel = modelId ? await read(linesOf(projectId, modelId, null)) : [];
+  return [...ofModel, ...(await read(linesOf(projectId, null, propertyId)))];
 }
 
 export function listChaptersOf(

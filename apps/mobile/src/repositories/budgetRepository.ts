@@ -65,7 +65,11 @@ export function listChapterTotals(db: Reader, projectId: string) {
     .orderBy(chapterTotals.position);
 }
 
-function linesOf(projectId: string, modelId: string | null, propertyId: string | null): SQL | undefined {
+export function linesOf(
+  projectId: string,
+  modelId: string | null,
+  propertyId: string | null,
+): SQL | undefined {
   return and(
     eq(budgetLines.projectId, projectId),
     modelId === null ? isNull(budgetLines.modelId) : eq(budgetLines.modelId, modelId),
