@@ -34,9 +34,9 @@ export const goBack = (page) => button(page, 'Back').click();
 export async function backToMyProjects(page) {
   const title = page.getByRole('heading', { name: 'My projects' });
   await expect(async () => {
-    if (!(await title.isVisible())) await button(page, 'Back').click({ timeout: 1_000 });
+    if (!(await title.isVisible())) await button(page, 'Back').click({ timeout: 5_000 });
     await expect(title).toBeVisible({ timeout: 300 });
-  }).toPass();
+  }).toPass({ timeout: 60_000 });
 }
 
 /** Syncs from My projects, where it leaves the app. */

@@ -1,3 +1,4 @@
+export * from './demoInfo';
 export * from './errors';
 export * from './lineColumns';
 export * from './routeCaller';

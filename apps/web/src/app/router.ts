@@ -16,6 +16,7 @@ const page = (path: string, load: () => Promise<{ default: ComponentType }>): Ro
 const publicPages: RouteObject[] = [
   page('sign-in', () => import('../pages/signIn/SignInPage')),
   page('welcome', () => import('../pages/welcome/WelcomePage')),
+  page('demo', () => import('../pages/demo/DemoPage')),
 ];
 
 const signedInPages: RouteObject[] = [

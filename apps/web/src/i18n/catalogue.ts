@@ -1,6 +1,7 @@
 import { account } from './areas/account';
 import { budget } from './areas/budget';
 import { common } from './areas/common';
+import { demo } from './areas/demo';
 import { errors } from './areas/errors';
 import { importing } from './areas/importing';
 import { ledger } from './areas/ledger';
@@ -20,6 +21,7 @@ export const AREAS = {
   account,
   budget,
   common,
+  demo,
   errors,
   importing,
   ledger,

@@ -28,7 +28,7 @@ export const theme = createTheme({
     yellow: shades('#FDF1DC', '#F3D7A4', '#8A4B00', '#6B3A00'),
     red: shades('#FCE9E7', '#F4C0BC', '#B01E18', '#8C1712'),
   },
-  fontFamily: 'system-ui, -apple-system, "Segoe UI", Roboto, sans-serif',
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   fontSizes: { xs: '0.8125rem', sm: '0.875rem', md: '0.9375rem' },
   headings: {
     sizes: {
