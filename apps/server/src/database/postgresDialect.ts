@@ -1,13 +1,21 @@
-import { PostgresDialect, type Dialect } from 'kysely';
+import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../operatorError';
 import { DatabaseUnreachable } from './failures';
+import { statementName } from './prepared';
 
 const CONNECT_TIMEOUT_MS = 15_000;
 
 // Amounts and their sums stay below 2^53, so they are read as numbers rather than strings.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+function namingStatements(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]) =>
+    client.query({ name: statementName(text), text, values });
+  // The other form of `query` takes a cursor, and nothing here streams.
+  return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
+}
 
 export function postgresDialect(connectionString: string): Dialect {
   if (!/^postgres(ql)?:\/\//.test(connectionString)) {
@@ -23,7 +31,7 @@ export function postgresDialect(connectionString: string): Dialect {
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
   const connect = () =>
-    pool.connect().catch((cause: NodeJS.ErrnoException) => {
+    pool.connect().then(namingStatements, (cause: NodeJS.ErrnoException) => {
       throw new DatabaseUnreachable(cause.message || cause.code, { cause });
     });
   return new PostgresDialect({ pool: { connect, end: () => pool.end() } });

@@ -3,7 +3,8 @@ import { may, sessionSight, type ProjectAction } from '@progress/domain';
 import type { FastifyRequest } from 'fastify';
 import { presentedToken } from '../accounts/presentedToken';
 import { hashSecret } from '../accounts/secrets';
-import type { SessionRow } from '../database/tables';
+import { prepared } from '../database/prepared';
+import type { SessionRow, TokenRow } from '../database/tables';
 import { SCOPE_COLUMNS, toScope } from '../projects/projectScope';
 import type { Services } from '../services';
 import type { Caller, ProjectScope } from './handler';
@@ -14,21 +15,32 @@ export interface Grant extends Caller {
 }
 
 /** One query for the token, its user and their standing, since a phone's refresh does little else. */
+const findCaller = prepared(
+  (db, { hash, kind, projectId, at }: Pick<TokenRow, 'hash' | 'kind'> & { projectId: string; at: number }) =>
+    db
+      .selectFrom('token')
+      .innerJoin('user', 'user.id', 'token.userId')
+      .leftJoin('project', (join) => join.on('project.id', '=', projectId))
+      .leftJoin('membership', (join) =>
+        join.onRef('membership.userId', '=', 'user.id').onRef('membership.projectId', '=', 'project.id'),
+      )
+      .select([
+        'user.id',
+        'user.email',
+        'user.displayName',
+        'user.isAdmin',
+        'token.signInId',
+        ...SCOPE_COLUMNS,
+      ])
+      .where('token.hash', '=', hash)
+      .where('token.kind', '=', kind)
+      .where('token.expiresAt', '>', at)
+      .where('user.active', '=', 1),
+);
+
 async function identify({ db, now }: Services, request: FastifyRequest, projectId: string): Promise<Grant> {
   const { kind, secret } = presentedToken(request);
-  const row = await db
-    .selectFrom('token')
-    .innerJoin('user', 'user.id', 'token.userId')
-    .leftJoin('project', (join) => join.on('project.id', '=', projectId))
-    .leftJoin('membership', (join) =>
-      join.onRef('membership.userId', '=', 'user.id').onRef('membership.projectId', '=', 'project.id'),
-    )
-    .select(['user.id', 'user.email', 'user.displayName', 'user.isAdmin', 'token.signInId', ...SCOPE_COLUMNS])
-    .where('token.hash', '=', hashSecret(secret))
-    .where('token.kind', '=', kind)
-    .where('token.expiresAt', '>', now())
-    .where('user.active', '=', 1)
-    .executeTakeFirst();
+  const [row] = await findCaller(db, { hash: hashSecret(secret), kind, projectId, at: now() });
   if (!row) throw new ApiError('unauthenticated');
   const user = { id: row.id, email: row.email, displayName: row.displayName, isAdmin: row.isAdmin === 1 };
   return { user, signInId: row.signInId, scope: toScope(row, user.isAdmin) };

@@ -1,6 +1,7 @@
 import { ApiError, routePath, routes, type PhotoReceipt } from '@progress/api';
 import { LIMITS } from '@progress/domain';
-import type { Database, PhotoRow } from '../database/tables';
+import { prepared } from '../database/prepared';
+import type { PhotoRow } from '../database/tables';
 import type { Call } from '../http/handler';
 import { writeProject } from '../projects/projectLock';
 import type { Services } from '../services';
@@ -13,12 +14,9 @@ export const remotePathOf = (photo: Pick<PhotoRow, 'id' | 'sessionId'>): string 
   routePath(routes.getPhoto, { sessionId: photo.sessionId, photoId: photo.id });
 
 /** Everything that decides an upload, in one query, because every photo pays for it. */
-function standingOf(
-  db: Database,
-  { id, sessionId, projectId, userId }: Omit<Upload, 'file' | 'sha256' | 'uploadedAt'>,
-) {
-  return db
-    .selectNoFrom((eb) => [
+const standingOf = prepared(
+  (db, { id, sessionId, projectId, userId }: Omit<Upload, 'file' | 'sha256' | 'uploadedAt'>) =>
+    db.selectNoFrom((eb) => [
       eb
         .selectFrom('sessionClaim')
         .select('id')
@@ -32,9 +30,8 @@ function standingOf(
         .where('userId', '=', userId)
         .where('entryId', 'is', null)
         .as('unclaimed'),
-    ])
-    .executeTakeFirstOrThrow();
-}
+    ]),
+);
 
 /** Other bytes under a known id. If a stored session shows the photo, a reviewer must look again. */
 function replacePhoto(services: Services, upload: Upload): Promise<void> {
@@ -58,9 +55,8 @@ function replacePhoto(services: Services, upload: Upload): Promise<void> {
   });
 }
 
-/** Returns whether the new file is now the photo's. A repeat of the same bytes is a success that needs none. */
-async function record(services: Services, upload: Upload): Promise<boolean> {
-  const stored = await services.db
+const insertOrTouch = prepared((db, upload: Upload) =>
+  db
     .insertInto('photo')
     .values(upload)
     .onConflict((conflict) =>
@@ -69,8 +65,12 @@ async function record(services: Services, upload: Upload): Promise<boolean> {
         .doUpdateSet({ uploadedAt: upload.uploadedAt })
         .where('photo.sessionId', '=', upload.sessionId),
     )
-    .returning(['file', 'sha256'])
-    .executeTakeFirst();
+    .returning(['file', 'sha256']),
+);
+
+/** Returns whether the new file is now the photo's. A repeat of the same bytes is a success that needs none. */
+async function record(services: Services, upload: Upload): Promise<boolean> {
+  const [stored] = await insertOrTouch(services.db, upload);
   if (!stored) throw new ApiError('id_in_use');
   if (stored.sha256 === upload.sha256) return stored.file === upload.file;
   await replacePhoto(services, upload);
@@ -82,7 +82,8 @@ export async function uploadPhoto(call: Call<'uploadPhoto'>, services: Services)
   const owner = { projectId: call.scope.projectId, userId: call.user.id };
   const photo = { id: call.params.photoId, sessionId: call.params.sessionId, ...owner };
 
-  const { ownClaim, status, storedIn, unclaimed } = await standingOf(db, photo);
+  const [standing] = await standingOf(db, photo);
+  const { ownClaim = null, status = null, storedIn = null, unclaimed } = standing ?? {};
   if (call.scope.archived && storedIn === null) throw new ApiError('project_archived');
   if (storedIn === null && (unclaimed ?? 0) >= LIMITS.unclaimedPhotosPerUser) {
     throw new ApiError('too_many_uploads', { limit: LIMITS.unclaimedPhotosPerUser });

@@ -1,5 +1,6 @@
 import { ApiError } from '@progress/api';
 import type { Services } from '../services';
+import { prepared } from '../database/prepared';
 import type { Database, ProjectRow } from '../database/tables';
 
 /** One write to a project. Rows that it changes are stamped with `project.version`. */
@@ -10,6 +11,17 @@ export interface ProjectWrite {
   at: number;
 }
 
+const raiseVersion = prepared((db, { projectId, at }: { projectId: string; at: number }) =>
+  db
+    .updateTable('project')
+    .set((eb) => ({
+      version: eb('version', '+', 1),
+      updatedAt: eb.case().when('updatedAt', '>', at).then(eb.ref('updatedAt')).else(at).end(),
+    }))
+    .where('id', '=', projectId)
+    .returningAll(),
+);
+
 /** Raising the version first locks the project on both engines, so its writes run one at a time. */
 export function writeProject<Result>(
   { db, now }: Pick<Services, 'db' | 'now'>,
@@ -17,16 +29,7 @@ export function writeProject<Result>(
   work: (write: ProjectWrite) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    const at = now();
-    const project = await trx
-      .updateTable('project')
-      .set((eb) => ({
-        version: eb('version', '+', 1),
-        updatedAt: eb.case().when('updatedAt', '>', at).then(eb.ref('updatedAt')).else(at).end(),
-      }))
-      .where('id', '=', projectId)
-      .returningAll()
-      .executeTakeFirst();
+    const [project] = await raiseVersion(trx, { projectId, at: now() });
     if (!project) throw new ApiError('not_found');
     return work({ trx, project, at: project.updatedAt });
   });

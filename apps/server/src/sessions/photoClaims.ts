@@ -1,5 +1,6 @@
 import { ApiError, type SessionRecord } from '@progress/api';
 import { updateRows } from '../database/bulk';
+import { prepared } from '../database/prepared';
 import type { PhotoRow } from '../database/tables';
 import type { ProjectWrite } from '../projects/projectLock';
 
@@ -15,6 +16,10 @@ const UNCLAIMED = {
 };
 const CLAIM_COLUMNS = ['uploadedAt', ...(Object.keys(UNCLAIMED) as (keyof typeof UNCLAIMED)[])] as const;
 
+const uploadsOf = prepared((db, { sessionId }: { sessionId: string }) =>
+  db.selectFrom('photo').selectAll().where('sessionId', '=', sessionId),
+);
+
 /** Ties the uploads to their entries, and lets go of any that an earlier revision had and this one lacks. */
 export async function claimPhotos(
   { trx, at }: ProjectWrite,
@@ -22,7 +27,7 @@ export async function claimPhotos(
   record: SessionRecord,
   underEarlierFence: Set<string>,
 ): Promise<number> {
-  const uploads = await trx.selectFrom('photo').selectAll().where('sessionId', '=', sessionId).execute();
+  const uploads = await uploadsOf(trx, { sessionId });
   const unlisted = new Map(uploads.map((upload) => [upload.id, upload]));
   const claimed: PhotoRow[] = [];
   const photoIds: string[] = [];

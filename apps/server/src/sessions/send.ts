@@ -1,7 +1,8 @@
 import { ApiError, type SendReceipt, type SessionRecord } from '@progress/api';
 import { checkValue, clockLooksWrong, entryOutcome, reachesProperty } from '@progress/domain';
-import { inChunks } from '../database/bulk';
-import type { EntryRow, SessionRow } from '../database/tables';
+import { insertRows, insertUnlessTaken } from '../database/bulk';
+import { prepared } from '../database/prepared';
+import type { EntryRow, SessionClaimRow, SessionRow } from '../database/tables';
 import type { Call } from '../http/handler';
 import { sumOf } from '../ledger/ledger';
 import { writeProject, type ProjectWrite } from '../projects/projectLock';
@@ -48,16 +49,7 @@ function hasWrongClock({ project, at }: ProjectWrite, record: SessionRecord): bo
 }
 
 async function insertEntries({ trx }: ProjectWrite, entries: EntryRow[]): Promise<void> {
-  const inserted = await inChunks(entries, (chunk) =>
-    trx
-      .insertInto('entry')
-      .values(chunk)
-      .onConflict((conflict) => conflict.column('id').doNothing())
-      .execute(),
-  );
-  if (sumOf(inserted, (result) => Number(result.numInsertedOrUpdatedRows)) < entries.length) {
-    throw new ApiError('id_in_use');
-  }
+  if (!(await insertUnlessTaken(trx, 'entry', entries))) throw new ApiError('id_in_use');
 }
 
 type Identity = Pick<SessionRow, 'id' | 'userId' | 'revision' | 'contentHash'>;
@@ -96,9 +88,8 @@ async function storeRevision(write: ProjectWrite, identity: Identity, record: Se
       executedAmount: 0,
     })),
   );
-  await trx
-    .insertInto('session')
-    .values({
+  await insertRows(trx, 'session', [
+    {
       ...identity,
       projectId: project.id,
       propertyId: record.propertyId,
@@ -119,9 +110,18 @@ async function storeRevision(write: ProjectWrite, identity: Identity, record: Se
       lowered: 0,
       reversed: 0,
       version: project.version,
-    })
-    .execute();
+    },
+  ]);
 }
+
+/** No row unless the id is the caller's already, and a row of nulls where only photos have come so far. */
+const storedUnder = prepared((db, { id, projectId, userId }: SessionClaimRow) =>
+  db
+    .selectFrom('sessionClaim as claim')
+    .leftJoin('session', 'session.id', 'claim.id')
+    .select(['status', 'revision', 'contentHash'])
+    .where((eb) => eb.and({ 'claim.id': id, 'claim.projectId': projectId, 'claim.userId': userId })),
+);
 
 export function sendSession(call: Call<'sendSession'>, services: Services): Promise<SendReceipt> {
   const { params, body: record, scope, user } = call;
@@ -129,14 +129,13 @@ export function sendSession(call: Call<'sendSession'>, services: Services): Prom
   const [id, hash] = [params.sessionId, contentHash(record)];
 
   return writeProject(services, scope.projectId, async (write) => {
-    await claimSession(write.trx, { id, projectId: scope.projectId, userId: user.id });
-    const stored = await write.trx
-      .selectFrom('session')
-      .select(['status', 'revision', 'contentHash'])
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (stored?.contentHash === hash) return { status: stored.status, revision: stored.revision };
-    if (stored && stored.status !== 'sent') throw new ApiError('session_reviewed');
+    const claim = { id, projectId: scope.projectId, userId: user.id };
+    const [stored] = await storedUnder(write.trx, claim);
+    if (!stored) await claimSession(write.trx, claim);
+    if (stored?.status && stored.revision) {
+      if (stored.contentHash === hash) return { status: stored.status, revision: stored.revision };
+      if (stored.status !== 'sent') throw new ApiError('session_reviewed');
+    }
     if (write.project.archived) throw new ApiError('project_archived');
 
     const revision = (stored?.revision ?? 0) + 1;
