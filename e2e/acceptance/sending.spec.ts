@@ -33,7 +33,7 @@ test('Acceptance check 1: a fresh install is empty, and Download lists the assig
 
   await expect(button(page, 'Download Casa Roble')).toBeVisible();
   await expect(button(page, 'Download River Road')).toBeVisible();
-  await expect(shown(page, /^Infrastructure · Read-only · about\s\d+\sKB$/)).toBeVisible();
+  await expect(shown(page, /^Infrastructure · Viewer · about\s\d+\sKB$/)).toBeVisible();
   await expect(page.getByText('Not hers')).toHaveCount(0);
 });
 

@@ -23,7 +23,8 @@ const majorUnits = (minor: number, currency: string) => `${minor}e-${currencyDec
 export function createFormats(language: Language, region: Region) {
   const separator = region.decimalSeparator ?? '.';
   const delimiter = region.digitGroupingSeparator ?? '';
-  const regionCode = region.regionCode ?? 'US';
+  // Xiaomi phones report a free-form setting here, and Intl throws on what is not a region.
+  const regionCode = region.regionCode?.match(/^([A-Z]{2}|\d{3})$/)?.[0] ?? 'US';
   const locale = { es, en: regionCode === 'US' ? enUS : enGB }[language];
 
   const fixed = (value: number | string, precision: number, stripInsignificantZeros = false) =>

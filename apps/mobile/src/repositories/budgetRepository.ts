@@ -13,7 +13,7 @@ import {
   type LocalProject,
   type LocalProperty,
 } from '@/db/schema';
-import { readPendingValues } from './pendingRepository';
+import { readPendingValues, valuesThatFit } from './pendingRepository';
 
 export interface LocalItem {
   id: string;
@@ -140,7 +140,7 @@ export async function listItems(
       searchText: line.searchText,
       approvedValue: line.approvedValue ?? 0,
       executedAmount: line.executed ?? 0,
-      pendingValue: combinePending(line.mode, pending.get(id) ?? []),
+      pendingValue: combinePending(line.mode, valuesThatFit(line, pending.get(id))),
     };
   });
 }

@@ -1,6 +1,25 @@
-import { and, eq, gt, inArray, isNull, ne, notInArray } from 'drizzle-orm';
+import { outdatedReason, type Pricing } from '@progress/domain';
+import { and, eq, gt, inArray, isNull, ne, notInArray, sql } from 'drizzle-orm';
 import type { Reader } from '@/db/database';
 import { entries, pendingValues, propertyKeyOf, serverCopies, sessions } from '@/db/schema';
+
+/** `mode` is null for a value from the server, which leaves out by itself those that no longer fit. */
+export interface WaitingValue {
+  value: number;
+  mode: Pricing['mode'] | null;
+  unit: string | null;
+}
+
+/** A value captured in another mode or unit says nothing about the item as it is now. */
+export function valuesThatFit(
+  { mode, unit, quantity }: Omit<Pricing, 'unitPrice'>,
+  waiting: readonly WaitingValue[] = [],
+): number[] {
+  const item = { mode, unit, quantity, propertyId: null };
+  return waiting
+    .filter((entry) => !entry.mode || !outdatedReason({ ...item, mode: entry.mode, unit: entry.unit }, item))
+    .map(({ value }) => value);
+}
 
 /**
  * Each item's values that await review or sending. A session counts once: as the server has it
@@ -11,9 +30,14 @@ export async function readPendingValues(
   projectId: string,
   propertyId: string | null,
   exceptSessionId = '',
-): Promise<Map<string, number[]>> {
+): Promise<Map<string, WaitingValue[]>> {
   const rows = await db
-    .select({ itemId: pendingValues.itemId, value: pendingValues.value })
+    .select({
+      itemId: pendingValues.itemId,
+      value: pendingValues.value,
+      mode: sql<WaitingValue['mode']>`null`,
+      unit: sql<string | null>`null`,
+    })
     .from(pendingValues)
     .where(
       and(
@@ -24,7 +48,12 @@ export async function readPendingValues(
     )
     .unionAll(
       db
-        .select({ itemId: entries.budgetItemId, value: entries.value })
+        .select({
+          itemId: entries.budgetItemId,
+          value: entries.value,
+          mode: entries.mode,
+          unit: entries.unit,
+        })
         .from(sessions)
         .innerJoin(entries, eq(entries.sessionId, sessions.id))
         .where(
@@ -41,7 +70,7 @@ export async function readPendingValues(
         ),
     );
 
-  const byItem = new Map<string, number[]>();
-  for (const { itemId, value } of rows) byItem.set(itemId, [...(byItem.get(itemId) ?? []), value]);
+  const byItem = new Map<string, WaitingValue[]>();
+  for (const { itemId, ...waiting } of rows) byItem.set(itemId, [...(byItem.get(itemId) ?? []), waiting]);
   return byItem;
 }

@@ -1,27 +1,52 @@
 import { combinePending, entryOutcome, lineIdOf, type SessionStatus } from '@progress/domain';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
 import { isAmong } from '@/db/bulk';
 import type { Reader } from '@/db/database';
 import { approvedValues, budgetLines, entries, propertyKeyOf, sessions } from '@/db/schema';
+import { valuesThatFit, type WaitingValue } from './pendingRepository';
 
 export interface WorkTotal {
   sessions: number;
   amount: number;
 }
 
-/** What the user's sessions that await review would execute together, with no progress counted twice. */
-async function awaitingAmount(db: Reader, projectId: string): Promise<number> {
+interface Claims {
+  lineId: string;
+  propertyKey: string;
+  sent: WaitingValue[];
+  unsent: WaitingValue[];
+}
+
+/**
+ * What the user's sessions that await review would execute together, and what the Ready ones would add
+ * to that, with no progress counted twice.
+ */
+async function pendingAmounts(db: Reader, projectId: string) {
+  const amounts = { awaiting: 0, unsent: 0 };
   const waiting = await db
-    .select({ propertyId: sessions.propertyId, itemId: entries.budgetItemId, value: entries.value })
+    .select({
+      status: sessions.status,
+      propertyId: sessions.propertyId,
+      itemId: entries.budgetItemId,
+      value: entries.value,
+      mode: entries.mode,
+      unit: entries.unit,
+    })
     .from(sessions)
     .innerJoin(entries, eq(entries.sessionId, sessions.id))
-    .where(and(eq(sessions.projectId, projectId), eq(sessions.status, 'sent')));
-  if (waiting.length === 0) return 0;
+    .where(and(eq(sessions.projectId, projectId), inArray(sessions.status, ['ready', 'sending', 'sent'])));
+  if (waiting.length === 0) return amounts;
 
-  const byItem = new Map<string, { lineId: string; propertyKey: string; values: number[] }>();
-  for (const { propertyId, itemId, value } of waiting) {
-    const values = [...(byItem.get(itemId)?.values ?? []), value];
-    byItem.set(itemId, { lineId: lineIdOf(itemId), propertyKey: propertyKeyOf(propertyId), values });
+  const byItem = new Map<string, Claims>();
+  for (const { status, propertyId, itemId, ...entry } of waiting) {
+    const claims = byItem.get(itemId) ?? {
+      lineId: lineIdOf(itemId),
+      propertyKey: propertyKeyOf(propertyId),
+      sent: [],
+      unsent: [],
+    };
+    claims[status === 'sent' ? 'sent' : 'unsent'].push(entry);
+    byItem.set(itemId, claims);
   }
   const items = [...byItem.values()];
   const lineIds = items.map((item) => item.lineId);
@@ -31,6 +56,7 @@ async function awaitingAmount(db: Reader, projectId: string): Promise<number> {
       .select({
         id: budgetLines.id,
         mode: budgetLines.mode,
+        unit: budgetLines.unit,
         quantity: budgetLines.quantity,
         amount: budgetLines.amount,
       })
@@ -50,17 +76,22 @@ async function awaitingAmount(db: Reader, projectId: string): Promise<number> {
   const lineById = new Map(lines.map((line) => [line.id, line]));
   const approvedOf = new Map(approved.map((row) => [`${row.propertyKey} ${row.lineId}`, row.value]));
 
-  return items.reduce((total, { lineId, propertyKey, values }) => {
+  for (const { lineId, propertyKey, sent, unsent } of items) {
     const line = lineById.get(lineId);
-    if (!line) return total;
+    if (!line) continue;
     const approvedValue = approvedOf.get(`${propertyKey} ${lineId}`) ?? 0;
-    return total + entryOutcome({ ...line, approvedValue }, combinePending(line.mode, values)).executedAmount;
-  }, 0);
+    const worth = (values: WaitingValue[]) =>
+      entryOutcome({ ...line, approvedValue }, combinePending(line.mode, valuesThatFit(line, values)))
+        .executedAmount;
+    amounts.awaiting += worth(sent);
+    amounts.unsent += worth([...sent, ...unsent]) - worth(sent);
+  }
+  return amounts;
 }
 
 /** The user's own work in money. Approved work counts as executed; the rest as estimated. */
 export async function readWorkTotals(db: Reader, projectId: string) {
-  const [groups, awaiting] = await Promise.all([
+  const [groups, pending] = await Promise.all([
     db
       .select({
         status: sessions.status,
@@ -72,7 +103,7 @@ export async function readWorkTotals(db: Reader, projectId: string) {
       .from(sessions)
       .where(eq(sessions.projectId, projectId))
       .groupBy(sessions.status),
-    awaitingAmount(db, projectId),
+    pendingAmounts(db, projectId),
   ]);
   const totalOf = (figure: 'sent' | 'executed', ...statuses: SessionStatus[]): WorkTotal =>
     groups
@@ -85,8 +116,8 @@ export async function readWorkTotals(db: Reader, projectId: string) {
         { sessions: 0, amount: 0 },
       );
   return {
-    unsent: totalOf('sent', 'ready', 'sending'),
-    awaiting: { ...totalOf('sent', 'sent'), amount: awaiting },
+    unsent: { ...totalOf('sent', 'ready', 'sending'), amount: pending.unsent },
+    awaiting: { ...totalOf('sent', 'sent'), amount: pending.awaiting },
     approved: totalOf('executed', 'approved'),
     rejected: totalOf('sent', 'rejected'),
     sent: totalOf('sent', 'sent', 'approved', 'rejected'),

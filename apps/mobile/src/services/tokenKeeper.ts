@@ -7,7 +7,9 @@ export const saveTokens = (accountKey: string, { token, refreshToken }: TokenPai
 /** A request still in flight when the user changes must neither use nor replace the next user's tokens. */
 export function tokenKeeperFor(accountKey: string): TokenKeeper {
   async function read() {
-    const kept = JSON.parse((await readSecret()) ?? 'null') as (TokenPair & { accountKey: string }) | null;
+    // Android's key store can fail for good. Asking for the password mends that and keeps the work.
+    const secret = await readSecret().catch(() => null);
+    const kept = JSON.parse(secret ?? 'null') as (TokenPair & { accountKey: string }) | null;
     return kept?.accountKey === accountKey ? kept : null;
   }
   return {

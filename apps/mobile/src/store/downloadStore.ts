@@ -9,7 +9,7 @@ import { whenAccountLeaves } from './accountWork';
 export type DownloadJob =
   | DownloadProgress
   | { step: 'failed'; problem: Problem }
-  /** The project is stored, and some of its photos are not. */
+  /** The project is stored, and some of its older photos are not. */
   | { step: 'photosLeft' };
 
 interface DownloadState {

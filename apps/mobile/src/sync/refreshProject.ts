@@ -1,18 +1,19 @@
 import type { Topic, Transaction } from '@/db/database';
 import type { LocalProject } from '@/db/schema';
-import { storeApprovedPhotos } from '@/repositories/approvedPhotoRepository';
+import { setPreview, storeApprovedPhotos } from '@/repositories/approvedPhotoRepository';
 import { readProject } from '@/repositories/budgetRepository';
 import { storeBudget } from '@/repositories/bundleRepository';
 import { releasePhotoFiles } from '@/repositories/photoFileRepository';
 import { clearDownload, noteRefreshed, storeProject } from '@/repositories/projectRepository';
 import { listStoredSessions } from '@/repositories/storedSessionRepository';
+import { fetchLatestPreviews } from './fetchPreviews';
 import { mergeOwnSessions, restoreServerCopies, sessionsToFetch, settleUnlisted } from './ownSessions';
 import { isRefusal, throwIfCancelled } from './problems';
 import type { SyncTools } from './syncTools';
 
 export type DownloadProgress =
   | { step: 'receiving'; bytes: number; total: number | null }
-  | { step: 'storing' | 'photos'; fraction: number };
+  | { step: 'latestPhotos' | 'storing' | 'photos'; fraction: number };
 
 export interface DownloadOptions {
   signal?: AbortSignal;
@@ -21,7 +22,7 @@ export interface DownloadOptions {
 
 export const EVERY_TOPIC: Topic[] = ['projects', 'approvedPhotos', 'sessions', 'entries'];
 
-/** Stores a project all or nothing, with the user's own sessions. It throws the client's errors. */
+/** Stores a project all or nothing, with the user's own sessions and its latest photos. It throws the client's errors. */
 export async function downloadProject(tools: SyncTools, projectId: string, options: DownloadOptions = {}) {
   while (!(await pull(tools, projectId, await readProject(tools.db, projectId), options)));
 }
@@ -52,7 +53,7 @@ async function pull(
   before: LocalProject | null,
   options: DownloadOptions,
 ) {
-  const { client, db } = tools;
+  const { client, db, files } = tools;
   const { signal, onProgress } = options;
   const sentBefore = await listStoredSessions(db, projectId);
   const reply = await client.getBundle(
@@ -73,7 +74,8 @@ async function pull(
 
   const { bundle, etag } = reply;
   const own = await client.getOwnSessions(projectId, sessionsToFetch(bundle, sentBefore), { signal });
-  return commit(tools, projectId, before, EVERY_TOPIC, async (tx) => {
+  const previews = before?.cursor ? [] : await fetchLatestPreviews(tools, bundle.photos, options);
+  const store = async (tx: Transaction) => {
     await storeProject(tx, bundle, etag, at);
     await storeBudget(tx, bundle, (fraction) => {
       throwIfCancelled(signal);
@@ -85,8 +87,20 @@ async function pull(
       await settleUnlisted(tx, bundle, sentBefore),
       await restoreServerCopies(tx),
     ];
+    for (const { id, localPath, bytes } of previews) {
+      await files.write(localPath, bytes);
+      await setPreview(tx, id, { localPath, byteSize: bytes.length });
+    }
     throwIfCancelled(signal);
     return unused.flat();
+  };
+  return commit(tools, projectId, before, EVERY_TOPIC, store).catch(async (error: unknown) => {
+    await releasePhotoFiles(
+      db,
+      files,
+      previews.map(({ localPath }) => localPath),
+    );
+    throw error;
   });
 }
 

@@ -1,4 +1,5 @@
 import { ApiError } from '@progress/api';
+import { isUnsent } from '@progress/domain';
 import type { Database } from '@/db/database';
 import {
   beginSend,
@@ -7,7 +8,7 @@ import {
   setMayBeOnServer,
   setUploadState,
 } from '@/repositories/sendRepository';
-import { readWholeSession, type WholeSession } from '@/repositories/sessionRepository';
+import { listSessionsById, readWholeSession, type WholeSession } from '@/repositories/sessionRepository';
 import type { Problem } from '@/types/problem';
 import { restoreServerCopies } from './ownSessions';
 import { isRefusal, ProblemError, problemOf } from './problems';
@@ -41,7 +42,10 @@ async function sendAndRecord(
 ): Promise<Problem | null> {
   try {
     if (await tools.isOffline()) throw new ProblemError({ code: 'offline' });
-    if (!(await beginSend(tools.db, sessionId))) return null;
+    if (!(await beginSend(tools.db, sessionId))) {
+      const [session] = await listSessionsById(tools.db, [sessionId]);
+      return session && !isUnsent(session.status) ? null : { code: 'not_ready' };
+    }
     return await deliver(tools, sessionId, options).catch(async (error: unknown) => {
       // The server clears photos that wait too long for their session.
       if (!isRefusal(error, 'photos_missing')) throw error;

@@ -11,6 +11,7 @@ export type PhoneProblemCode =
   | 'photo_lost'
   | 'photo_damaged'
   | 'nothing_to_send'
+  | 'not_ready'
   | 'earlier_version_reviewed'
   | 'lost_by_server'
   | 'phone_storage';

@@ -6,7 +6,7 @@ import { tokenKeeperFor } from '@/services/tokenKeeper';
 import { activeAccount, useAccountStore } from '@/store/accountStore';
 import { device } from './support/device';
 
-// Only signing in and out are stood in for. With no tokens, the real client asks for the password unprompted.
+// Only signing in and out are stood in for.
 jest.mock('@progress/api', () => {
   const api = jest.requireActual('@progress/api');
   const signIn = async (email) => ({
@@ -46,28 +46,30 @@ test('tokens stay on this device and are readable while it is locked', async () 
   expect(write.mock.calls[0][2]).toEqual({ keychainAccessible: 'this device, once unlocked' });
 });
 
-test('a keychain that cannot be read signs no one out', async () => {
-  await signIn('carla');
-  jest.spyOn(SecureStore, 'getItemAsync').mockRejectedValue(new Error('Locked'));
-  await state().restore();
-  await expect(activeAccount().client.listProjects()).rejects.toThrow('Locked');
-  expect(state().status).toBe('signedIn');
-});
+test.each([
+  ['lost in a restore', () => device.secrets.clear()],
+  ['unreadable', () => jest.spyOn(SecureStore, 'getItemAsync').mockRejectedValue(new Error('Key store'))],
+])(
+  'tokens that are %s lead to sign-in only once the server refuses, and the work stays',
+  async (_, spoil) => {
+    await signIn('carla');
+    await saveWork('slab');
+    spoil();
+    await state().restore();
+    await expect(activeAccount().client.listProjects()).rejects.toMatchObject({ kind: 'unreachable' });
+    expect(state().status).toBe('signedIn');
 
-test('tokens lost in a restore lead to sign-in, and the work is still there', async () => {
-  await signIn('carla');
-  await saveWork('slab');
-  device.secrets.clear();
-  await state().restore();
-  await expect(activeAccount().client.listProjects()).rejects.toMatchObject({ code: 'refresh_refused' });
-  expect(state()).toMatchObject({
-    status: 'signedOut',
-    reason: 'passwordNeeded',
-    lastEmail: 'carla@example.test',
-  });
-  await signIn('carla');
-  expect(await work()).toEqual(['slab']);
-});
+    device.serverRefusal = 'unauthenticated';
+    await expect(activeAccount().client.listProjects()).rejects.toMatchObject({ code: 'refresh_refused' });
+    expect(state()).toMatchObject({
+      status: 'signedOut',
+      reason: 'passwordNeeded',
+      lastEmail: 'carla@example.test',
+    });
+    await signIn('carla');
+    expect(await work()).toEqual(['slab']);
+  },
+);
 
 test("each user on each server has a store of their own, and signing out deletes only one's own", async () => {
   await signIn('carla');

@@ -1,4 +1,5 @@
-import { fireEvent, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { BackHandler, Modal, Platform } from 'react-native';
 import { useLanguageStore } from '@/i18n/languageStore';
 import { useAccountStore } from '@/store/accountStore';
 import { App } from '../../App';
@@ -90,6 +91,59 @@ test('a capturer downloads, captures in all three modes offline, reviews, and se
   await press('Awaiting review, $1,950.00, 1 session');
   expect(await screen.findByRole('button', { name: 'Sent' })).toHaveTextContent(/A-1.*3 items/);
 });
+
+async function reviewSlabOfSecondLot() {
+  await openProjectAs('carla@example.test');
+  device.isConnected = false;
+  await press('Start progress');
+  await press(/^A-2,/);
+  fireEvent.changeText(
+    within(await screen.findByLabelText('Concrete slab')).getByLabelText('Added now'),
+    '5',
+  );
+  await press(/^Review/);
+}
+
+test('a session that is a draft again is never shown as sent, and can be finished from its own page', async () => {
+  await reviewSlabOfSecondLot();
+  await press('Finish');
+  await press(/A-2/);
+  await press('Edit');
+  await screen.findByLabelText('Concrete slab');
+  await press('Back');
+  await screen.findByText('Draft');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+
+  device.isConnected = true;
+  await press(/A-2/);
+  await press('Review');
+  await press('Finish');
+  await screen.findByText('Session sent');
+  expect(received).toHaveLength(1);
+});
+
+test('a question opens no modal of its own on iOS, where nested ones can stay on screen', async () => {
+  await reviewSlabOfSecondLot();
+  await press('Discard draft');
+  await screen.findByText('Discard this draft?');
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  await press('Discard');
+  await screen.findByText('Start progress');
+});
+
+if (Platform.OS === 'android') {
+  test('the back button returns from checking houses to the ticked ones', async () => {
+    await reviewSlabOfSecondLot();
+    await press(/Apply to other houses/);
+    await press(/^A-1,/, 'checkbox');
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    await press('Check 1 house');
+    await screen.findByText('Save as drafts');
+    const [, onBack]: any = listen.mock.calls.at(-1);
+    act(() => void onBack());
+    expect(await screen.findByRole('checkbox', { name: /^A-1,/ })).toBeChecked();
+  });
+}
 
 test('a viewer reopens the app offline, browses to an item, and is never offered Start progress', async () => {
   await openProjectAs('viewer@example.test');

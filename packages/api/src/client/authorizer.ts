@@ -1,7 +1,7 @@
 import { ApiError } from '../errors';
 import type { TokenKeeper, TokenPair } from './progressClient';
 
-export type AuthHeaders = { Authorization: string };
+export type AuthHeaders = Record<string, string>;
 
 export function keepTokensInMemory(): TokenKeeper {
   let kept: TokenPair | null = null;
@@ -19,15 +19,10 @@ export function createAuthorizer(
 ) {
   let renewal: Promise<TokenPair> | null = null;
 
-  async function current(): Promise<TokenPair> {
-    const tokens = await keeper.read();
-    if (!tokens) throw new ApiError('refresh_refused');
-    return tokens;
-  }
-
-  async function renew(expired: TokenPair): Promise<TokenPair> {
-    const kept = await current();
-    if (kept.token !== expired.token) return kept;
+  async function renew(expired: TokenPair | null): Promise<TokenPair> {
+    const kept = await keeper.read();
+    if (!kept) throw new ApiError('refresh_refused');
+    if (kept.token !== expired?.token) return kept;
     const { token, refreshToken } = await trade(kept.refreshToken);
     // Using the new pair retires the old one, so it must be stored first.
     await keeper.write({ token, refreshToken });
@@ -37,9 +32,10 @@ export function createAuthorizer(
   const bearer = ({ token }: TokenPair): AuthHeaders => ({ Authorization: `Bearer ${token}` });
 
   async function attempt<Result>(request: (headers: AuthHeaders) => Promise<Result>): Promise<Result> {
-    const tokens = await current();
+    const tokens = await keeper.read();
     try {
-      return await request(bearer(tokens));
+      // With no tokens it is still the server that refuses, so no one is sent to sign in while offline.
+      return await request(tokens ? bearer(tokens) : {});
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'unauthenticated')) throw error;
       renewal ??= renew(tokens).finally(() => (renewal = null));

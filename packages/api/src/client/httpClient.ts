@@ -20,7 +20,7 @@ export interface HttpClientOptions {
   baseUrl: string;
   tokens: TokenKeeper;
   uploadFile: FileUploader;
-  /** The server refused to renew the tokens, or there are none. */
+  /** The server refused the tokens, and they could not be renewed. */
   onSignInNeeded?: () => void;
   limitMs?: number;
 }

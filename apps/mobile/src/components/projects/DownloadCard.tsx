@@ -16,14 +16,16 @@ import type { DownloadProgress } from '@/sync/refreshProject';
 import { spacing } from '@/theme/tokens';
 import { PROJECT_ICONS } from './projectIcons';
 
-/** A compressed reply often gives no total. Its third of the bar then fills by half for each of these. */
+/** A compressed reply often gives no total. Its part of the bar then fills by half for each of these. */
 const BYTES_A_HALF = 500_000;
 
-/** Each of the three steps has a third of the bar. */
+/** Each has an equal part of the bar. */
+const STEPS: DownloadProgress['step'][] = ['receiving', 'latestPhotos', 'storing', 'photos'];
+
 function fractionOf(progress: DownloadProgress): number {
-  if (progress.step !== 'receiving') return ((progress.step === 'storing' ? 1 : 2) + progress.fraction) / 3;
+  if (progress.step !== 'receiving') return (STEPS.indexOf(progress.step) + progress.fraction) / STEPS.length;
   const { bytes, total } = progress;
-  return (total ? Math.min(bytes / total, 1) : 1 - 0.5 ** (bytes / BYTES_A_HALF)) / 3;
+  return (total ? Math.min(bytes / total, 1) : 1 - 0.5 ** (bytes / BYTES_A_HALF)) / STEPS.length;
 }
 
 interface Props {

@@ -1,4 +1,5 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useText } from '@/i18n/useText';
 import type { OpenQuestion } from '@/store/feedbackStore';
 import { colors, spacing } from '@/theme/tokens';
@@ -9,6 +10,28 @@ import { PillButton } from './PillButton';
 export function ConfirmDialog({ title, message, confirmLabel, destructive, answer }: OpenQuestion) {
   const t = useText();
   const decline = () => answer(false);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const dialog = (
+    <View style={styles.scrim} accessibilityViewIsModal onAccessibilityEscape={decline}>
+      <Card style={styles.dialog}>
+        <AppText variant="section" role="heading">
+          {title}
+        </AppText>
+        <ScrollView style={styles.message}>
+          <AppText tone="muted">{message}</AppText>
+        </ScrollView>
+        <PillButton
+          label={confirmLabel}
+          kind={destructive ? 'danger' : 'primary'}
+          onPress={() => answer(true)}
+        />
+        <PillButton label={t('common.cancel')} kind="quiet" onPress={decline} />
+      </Card>
+    </View>
+  );
+  // On iOS a modal that closes together with one inside it can stay on screen for good, as when removing a photo.
+  if (Platform.OS === 'ios') return dialog;
   return (
     <Modal
       transparent
@@ -17,28 +40,18 @@ export function ConfirmDialog({ title, message, confirmLabel, destructive, answe
       onRequestClose={decline}
       aria-label={title}
     >
-      <View style={styles.scrim}>
-        <Card style={styles.dialog}>
-          <AppText variant="section" role="heading">
-            {title}
-          </AppText>
-          <ScrollView style={styles.message}>
-            <AppText tone="muted">{message}</AppText>
-          </ScrollView>
-          <PillButton
-            label={confirmLabel}
-            kind={destructive ? 'danger' : 'primary'}
-            onPress={() => answer(true)}
-          />
-          <PillButton label={t('common.cancel')} kind="quiet" onPress={decline} />
-        </Card>
-      </View>
+      {dialog}
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'center', padding: spacing.xl, backgroundColor: colors.scrim },
+  scrim: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: colors.scrim,
+  },
   dialog: { flexShrink: 1, gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
   message: { flexGrow: 0, marginBottom: spacing.md },
 });

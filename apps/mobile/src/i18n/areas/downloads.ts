@@ -3,7 +3,7 @@ const en = {
   subtitle: 'Assigned to you',
   role: {
     capturer: 'Capturer',
-    viewer: 'Read-only',
+    viewer: 'Viewer',
   },
   size: 'about\u00a0%{size}',
   downloadNamed: 'Download %{name}',
@@ -13,10 +13,11 @@ const en = {
   downloaded: 'Downloaded',
   step: {
     receiving: 'Downloading…',
+    latestPhotos: 'Getting the latest photos…',
     storing: 'Saving on this phone…',
-    photos: 'Getting approved photos…',
+    photos: 'Getting older photos…',
   },
-  photosLeft: 'The project is ready. Its remaining photos come with the next sync.',
+  photosLeft: 'The project and its latest photos are ready. Older photos come with the next sync.',
   cap: 'A download includes the latest approved photos, up to about %{size} a project.',
   none: 'No projects assigned to you',
   noneHint: 'Ask your administrator to add you to a project, then check again.',
@@ -29,7 +30,7 @@ const es: typeof en = {
   subtitle: 'Asignadas a ti',
   role: {
     capturer: 'Capturista',
-    viewer: 'Solo lectura',
+    viewer: 'Observador',
   },
   size: 'aprox.\u00a0%{size}',
   downloadNamed: 'Descargar %{name}',
@@ -39,10 +40,12 @@ const es: typeof en = {
   downloaded: 'Descargada',
   step: {
     receiving: 'Descargando…',
+    latestPhotos: 'Descargando las últimas fotos…',
     storing: 'Guardando en el teléfono…',
-    photos: 'Descargando fotos aprobadas…',
+    photos: 'Descargando fotos anteriores…',
   },
-  photosLeft: 'La obra está lista. Las fotos que faltan llegarán en la próxima sincronización.',
+  photosLeft:
+    'La obra y sus últimas fotos están listas. Las anteriores llegarán en la próxima sincronización.',
   cap: 'Cada descarga incluye las últimas fotos aprobadas, hasta unos %{size} por obra.',
   none: 'No tienes obras asignadas',
   noneHint: 'Pide a tu administrador que te agregue a una obra y vuelve a consultar.',

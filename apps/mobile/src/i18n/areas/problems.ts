@@ -9,6 +9,7 @@ const en = {
   photo_lost: 'A photo is no longer on this phone. Remove it from the session and retry.',
   photo_damaged: 'A photo arrived damaged. Retry to upload it again.',
   nothing_to_send: 'This session records no progress. Edit it to add some, or discard it.',
+  not_ready: 'This session is a draft again, or was discarded. A draft is sent with Finish.',
   earlier_version_reviewed:
     'An earlier version reached the server and has been reviewed. What it did not cover is kept as a separate session: check it and send it.',
   lost_by_server: 'The server no longer has this session. Send it again.',
@@ -46,6 +47,7 @@ const es: typeof en = {
   photo_lost: 'Una foto ya no está en este teléfono. Quítala de la sesión y reintenta.',
   photo_damaged: 'Una foto llegó dañada. Reintenta para subirla de nuevo.',
   nothing_to_send: 'Esta sesión no registra avance. Edítala para agregarlo o descártala.',
+  not_ready: 'Esta sesión volvió a ser borrador o se descartó. Un borrador se envía con Finalizar.',
   earlier_version_reviewed:
     'Una versión anterior llegó al servidor y ya fue revisada. Lo que no cubría quedó en una sesión aparte: revísala y envíala.',
   lost_by_server: 'El servidor ya no tiene esta sesión. Envíala de nuevo.',
@@ -60,7 +62,7 @@ const es: typeof en = {
   entries_outdated: 'El presupuesto cambió después de esta captura. Quita las partidas marcadas y envíala.',
   invalid_value: 'Un valor no corresponde a su partida. Edita la sesión o quita la partida marcada.',
   position_refused:
-    'El servidor no aceptó una ubicación como dentro de la obra. Quita lo marcado o captúralo de nuevo en el sitio.',
+    'El servidor no aceptó una ubicación como dentro de la obra. Quita lo marcado o captúralo de nuevo en la obra.',
   invalid_photo: 'El servidor no pudo leer una foto. Quítala de la sesión y reintenta.',
   photos_missing: 'Algunas fotos no llegaron al servidor. Reintenta para subirlas.',
   too_large: 'Supera el tamaño que acepta el servidor. Consulta a tu administrador.',

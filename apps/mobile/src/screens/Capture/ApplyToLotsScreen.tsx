@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { DraftGoneCard } from '@/components/capture/DraftGoneCard';
 import { PropertyBrowser } from '@/components/properties/PropertyBrowser';
 import { AppText } from '@/components/shared/AppText';
@@ -23,6 +24,16 @@ export function ApplyToLotsScreen({ route }: ScreenProps<'ApplyToLots'>) {
   useSiteWatch(review?.project);
   const sourceId = review?.session.propertyId;
   const isOther = useCallback((lot: LocalProperty) => lot.id !== sourceId, [sourceId]);
+
+  // Android's back button returns to the ticked lots, as the arrow does.
+  useEffect(() => {
+    if (!checking || Platform.OS !== 'android') return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setChecking(false);
+      return true;
+    });
+    return () => back.remove();
+  }, [checking]);
 
   const header = {
     title: t('finish.lots.title'),

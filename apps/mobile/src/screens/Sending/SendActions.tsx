@@ -18,7 +18,9 @@ export function SendActions({ underWay, failed, offline, nextHouseIn }: Props) {
   const t = useText();
   const navigation = useNavigation();
   const { send, cancel } = useSendStore.getState();
-  const toEdit = failed.filter(({ problem }) => problem && needsEditing(problem));
+  const toEdit = failed.filter(
+    ({ status, problem }) => status === 'draft' || (problem && needsEditing(problem)),
+  );
   const retryIds = failed.filter((session) => !toEdit.includes(session)).map(({ id }) => id);
 
   const leave = {

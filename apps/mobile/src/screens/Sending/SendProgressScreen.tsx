@@ -42,6 +42,11 @@ export function SendProgressScreen({ route }: ScreenProps<'SendProgress'>) {
     return problem && !stopsTheRest(problem) ? problem : null;
   };
   const failed = batch.filter(({ session }) => isUnsent(session.status) && allJobs[session.id]?.problem);
+  // A refresh can find that a session did arrive although its reply was lost.
+  const outcomes = params.sessionIds.map((id) => {
+    const hasArrived = batch.some(({ session }) => session.id === id && !isUnsent(session.status));
+    return hasArrived ? refusalOf(id) : (allJobs[id]?.problem ?? null);
+  });
   const project = batch[0]?.project;
   const hasNextHouse =
     params.purpose === undefined &&
@@ -67,7 +72,7 @@ export function SendProgressScreen({ route }: ScreenProps<'SendProgress'>) {
         <SendUnderWayCard jobs={jobs} />
       ) : (
         <View role="status" aria-live="polite">
-          <SendOutcomeCard outcomes={jobs.map(({ problem }) => problem)} />
+          <SendOutcomeCard outcomes={outcomes} />
         </View>
       )}
       {batch

@@ -54,6 +54,14 @@ export function UnsentActions({ session, canCapture, underWay }: Props) {
         {!isDraft && canCapture && (
           <PillButton compact kind="secondary" label={t('sessionDetail.edit')} onPress={() => void edit()} />
         )}
+        {isDraft && (
+          <PillButton
+            compact
+            kind="secondary"
+            label={t('project.list.review')}
+            onPress={() => navigation.navigate('SessionReview', { sessionId: id })}
+          />
+        )}
         <PillButton compact kind="danger" label={t('sessionDetail.discard')} onPress={() => void discard()} />
       </ButtonRow>
     </>

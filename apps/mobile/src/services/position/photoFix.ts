@@ -7,10 +7,10 @@ export type PhotoFix = { fix: PassedFix } | { refusal: 'outside' | 'mocked' | 'h
 
 /** The answer for a picture taken now, or null while the position is only imprecise or unknown. */
 export function photoFixNow(tracker: SiteTracker): PhotoFix | null {
-  const { currentPass, currentFix } = tracker;
+  const { currentPass, contradiction } = tracker;
   if (currentPass) return { fix: currentPass };
-  if (currentFix?.verdict === 'mocked') return { refusal: 'mocked' };
-  return currentFix?.showsOutside ? { refusal: 'outside' } : null;
+  // Losing the signal after leaving must not let a picture be carried back onto the site.
+  return contradiction && { refusal: contradiction };
 }
 
 /** Holds a picture's place while the user steps to a window. */

@@ -39,6 +39,10 @@ export class SiteTracker {
     return this.history.currentFix;
   }
 
+  get contradiction() {
+    return this.history.contradiction;
+  }
+
   get currentPass(): PassedFix | null {
     return this.obstacle ? null : this.history.currentPass;
   }

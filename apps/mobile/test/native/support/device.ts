@@ -10,6 +10,8 @@ const factoryState = () => ({
   secrets: new Map(),
   extra: { serverUrl: 'https://progress.example.test', hasGoogleMapsKey: false },
   isConnected: true,
+  /** The error code that the server answers every request with, or null where it cannot be reached. */
+  serverRefusal: null,
   isRooted: false,
   locationGranted: true,
   position: { ...SITE, accuracyM: 10, mocked: false },

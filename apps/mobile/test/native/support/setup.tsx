@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
-import { resetDevice, wipeDevice } from './device';
+import axios, { AxiosError } from 'axios';
+import { device, resetDevice, wipeDevice } from './device';
 
 jest.mock(
   '../../../../../node_modules/expo-sqlite/build/ExpoSQLite',
@@ -56,6 +57,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: measured(100),
   };
 });
+
+// No request leaves a test.
+axios.defaults.adapter = async (config) => {
+  const response: any = device.serverRefusal && { status: 401, data: { code: device.serverRefusal } };
+  throw new AxiosError('No reply', 'ERR_NETWORK', config, null, response);
+};
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -45,6 +45,29 @@ describe("a capturer's totals", () => {
     });
   });
 
+  test('count no progress twice between sent and Ready sessions', async () => {
+    const site = await fieldSite();
+    await sent(site, [[PAINT, 40]]);
+    for (const percent of [60, 70]) await site.ready([[PAINT, percent]]);
+
+    expect(await readWorkTotals(site.phone.db, site.project.id)).toMatchObject({
+      awaiting: { sessions: 1, amount: 80_000 },
+      unsent: { sessions: 2, amount: 60_000 },
+    });
+  });
+
+  test('leave out values captured before their item changed mode, as the item does', async () => {
+    const site = await fieldSite();
+    await sent(site, [[PAINT, 40]]);
+    await site.ready([[PAINT, 60]]);
+    const params = { ...site.project.params, itemId: (await site.item(PAINT)).id };
+    await site.admin.call('changeItem', { params, body: { mode: 'binary' } });
+    await refreshProject(site.phone, site.project.id);
+
+    const { awaiting, unsent } = await readWorkTotals(site.phone.db, site.project.id);
+    expect([awaiting.amount, unsent.amount, (await site.item(PAINT)).pendingValue]).toEqual([0, 0, 0]);
+  });
+
   test('await only what approval could still execute, lot by lot', async () => {
     const site = await fieldSite({ seed: { lots: ['1', '2'] } });
     const [one, two] = site.project.properties;

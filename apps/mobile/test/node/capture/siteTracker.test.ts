@@ -99,6 +99,15 @@ describe('a photo', () => {
     expect(photoFixNow(tracker)).toEqual({ refusal });
   });
 
+  test('taken after leaving is refused although the signal has since been lost', async () => {
+    const { tracker, give } = await onSite();
+    give(200);
+    await wait(MINUTE);
+    expect(photoFixNow(tracker)).toEqual({ refusal: 'outside' });
+    give(200, { accuracyM: 90 });
+    expect(photoFixNow(tracker)).toEqual({ refusal: 'outside' });
+  });
+
   test('is held while the fix is imprecise, and takes the fix that then passes', async () => {
     const { tracker, give } = await onSite();
     give(20, { accuracyM: 90 });

@@ -26,6 +26,10 @@ describe('money', () => {
     expect(spaced(formats.money(minor, currency))).toBe(shown);
   });
 
+  test('is shown although the phone names a region that is none', () => {
+    expect(createFormats('en', region('EEA', ',', '.')).money(150, 'USD')).toBe('$1.50');
+  });
+
   test('keeps the fractions of a cent in a unit price', () => {
     expect(us.unitPrice(12.3456, 'USD')).toBe('$0.123456');
     expect(us.unitPrice(1200, 'USD')).toBe('$12.00');

@@ -171,6 +171,30 @@ test('narrowed access takes the other lots and their photos off the phone, and e
   expect([await phone.files.list(), await listProperties(phone.db, project.id)]).toEqual([[], []]);
 });
 
+test('the latest approved photos are part of a download: it ends with them or with nothing', async () => {
+  const { admin, project, user, colleague } = await fieldSite();
+  await approve(admin, await send(await colleague(), project, [[project.items[0], 1, { photos: 6 }]]));
+  const phone = await phoneOf(user);
+  const held = async () => [(await listLocalProjects(phone.db)).length, (await phone.files.list()).length];
+
+  let photosLeft = 5;
+  phone.link.fault = ({ url }) =>
+    url.includes('/photos/') && photosLeft-- <= 0 ? 'drop-request' : undefined;
+  await expect(downloadProject(phone, project.id)).rejects.toThrow();
+  expect(await held()).toEqual([0, 0]);
+
+  phone.link.fault = undefined;
+  const controller = new AbortController();
+  const write = (...file) => phone.files.write(...file).then(() => controller.abort());
+  const cancelledWhileStoring = { ...phone, files: { ...phone.files, write } };
+  await expect(downloadProject(cancelledWhileStoring, project.id, controller)).rejects.toThrow();
+  expect(await held()).toEqual([0, 0]);
+
+  await downloadProject(phone, project.id);
+  expect(await held()).toEqual([1, 6]);
+  expect((await listPreviews(phone.db, project.id)).filter(({ localPath }) => !localPath)).toEqual([]);
+});
+
 test('past the cap the oldest previews make way, and a reversal removes its own', async () => {
   const { admin, phone, project, colleague } = await fieldSite();
   const other = await colleague();

@@ -161,6 +161,14 @@ test.each([
   expect(await site.storedSessions()).toMatchObject([{ photoCount: 3 }]);
 });
 
+test('only a session that the server has is reported as sent', async () => {
+  const { phone, ready, draft } = await fieldSite();
+  const id = await ready(WORK);
+  expect([await sendSession(phone, id), await sendSession(phone, id)]).toEqual([null, null]);
+  expect(await sendSession(phone, await draft(WORK))).toEqual({ code: 'not_ready' });
+  expect(await sendSession(phone, 'discarded')).toEqual({ code: 'not_ready' });
+});
+
 test('F17 an expired token is renewed once for many requests, and a lost renewal signs no one out', async () => {
   const { phone, project, ready } = await fieldSite();
   const id = await ready(WORK);
