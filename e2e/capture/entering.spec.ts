@@ -98,7 +98,7 @@ test('work that awaits review is shown, and overlapping it warns without refusin
   await expect(slab).toContainText('Awaiting review: 12 m3');
   await expect(slab).not.toContainText('passes the quantity');
   await enterValue(page, SLAB, 9);
-  await expect(slab).toContainText('With what awaits review, this passes the quantity.');
+  await expect(slab).toContainText('With what awaits review, this exceeds the quantity.');
   await openReview(page);
   await expect(button(page, 'Finish')).toBeEnabled();
 });
@@ -149,7 +149,7 @@ test('a double tap starts one draft, and a draft that was only looked at is not 
 }) => {
   const { page } = await siteVisit({ site, newPhone }, { project: { lots: ['A-1', 'A-2'] } });
   await button(page, 'Start progress').click();
-  await expect(page.getByRole('heading', { name: 'Choose a house' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Choose a lot' })).toBeVisible();
   await page.getByRole('button', { name: /^A-2,/ }).click();
   await expectCaptureOpen(page);
   await goBack(page);

@@ -59,7 +59,7 @@ test('a send names its photo, goes on behind other screens and can be cancelled'
   await expect(shown(page, 'Photo 2 of 3: Concrete slab')).toBeVisible();
   await button(page, 'Keep working').click();
   await expect(shown(page, 'Sending 1 session')).toBeVisible();
-  await button(page, 'View progress').click();
+  await button(page, 'View send status').click();
   await button(page, 'Cancel send').click();
   await expect(shown(page, /You cancelled the send/)).toBeVisible();
   await button(page, 'Retry').click();

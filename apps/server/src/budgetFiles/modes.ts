@@ -3,7 +3,7 @@ import { wordsOf } from './files/cells';
 
 export const MODE_NAMES = {
   en: { binary: 'Done or not', percent: 'Percentage', units: 'Units' },
-  es: { binary: 'Hecho o no', percent: 'Porcentaje', units: 'Unidades' },
+  es: { binary: 'Terminada o no', percent: 'Porcentaje', units: 'Unidades' },
 } satisfies Record<string, Record<ProgressMode, string>>;
 
 const MODE_BY_NAME = new Map(

@@ -19,7 +19,12 @@ const en = {
     approved: 'Approved',
     rejected: 'Rejected',
   },
-  projectType: { housing: 'Housing', remodel: 'Remodel', infrastructure: 'Infrastructure', other: 'Other' },
+  projectType: {
+    housing: 'Housing development',
+    remodel: 'Remodel',
+    infrastructure: 'Infrastructure',
+    other: 'Other',
+  },
 };
 
 const es: typeof en = {
@@ -44,10 +49,10 @@ const es: typeof en = {
     rejected: 'Rechazada',
   },
   projectType: {
-    housing: 'Vivienda',
+    housing: 'Desarrollo de vivienda',
     remodel: 'Remodelación',
     infrastructure: 'Infraestructura',
-    other: 'Otro',
+    other: 'Otra',
   },
 };
 

@@ -10,7 +10,7 @@ const en = {
   beforeAndAfter: 'Before and after',
   before: 'Before',
   after: 'After',
-  steps: 'Through time',
+  steps: 'Timeline',
   none: 'No progress recorded yet',
   noneHint: 'Each value recorded for this item will appear here, with its note and photos.',
   partial:
@@ -38,20 +38,20 @@ const es: typeof en = {
   beforeAndAfter: 'Antes y después',
   before: 'Antes',
   after: 'Después',
-  steps: 'En el tiempo',
+  steps: 'Cronología',
   none: 'Aún no hay avance registrado',
   noneHint: 'Aquí aparecerá cada valor que se registre en esta partida, con su nota y sus fotos.',
   partial:
     'Estás viendo tus sesiones y las fotos aprobadas de este teléfono. Conéctate para ver todo el historial.',
-  reached: 'Llegó a %{percent}',
-  wouldReach: 'Llegaría a %{percent}',
+  reached: 'Llegó al %{percent}',
+  wouldReach: 'Llegaría al %{percent}',
   lowered: 'Se redujo de %{sent} a %{approved}',
   superseded: 'Superado: ya se había aprobado un valor mayor',
   capturedBy: 'Capturó %{name}',
   approvedBy: 'Aprobó %{name}',
   rejectedBy: 'Rechazó %{name}',
   accuracy: 'precisión de %{distance}',
-  openSession: 'Abrir sesión',
+  openSession: 'Ver la sesión',
 };
 
 export const items = { en, es };

@@ -1,7 +1,7 @@
 const en = {
   title: 'Location check',
   finding: 'Finding your position',
-  improving: 'Waiting for a better fix',
+  improving: 'Waiting for a precise position',
   findingHint: 'This needs no connection. It is quickest under open sky.',
   passed: 'You are on site',
   distance: 'To the site',
@@ -73,7 +73,7 @@ const en = {
 const es: typeof en = {
   title: 'Verificar ubicación',
   finding: 'Buscando tu ubicación',
-  improving: 'Esperando mejor señal',
+  improving: 'Afinando tu ubicación',
   findingHint: 'No necesita conexión. Es más rápido a cielo abierto.',
   passed: 'Estás en la obra',
   distance: 'A la obra',
@@ -81,14 +81,14 @@ const es: typeof en = {
   timeLeft: 'Quedan',
   upTo: 'Hasta %{limit}',
   seconds: '%{seconds} s',
-  tryAgain: 'Volver a intentar',
+  tryAgain: 'Reintentar',
   openSettings: 'Abrir ajustes',
   settingsByHand: 'Permítelo en los ajustes de esta app o sitio y luego regresa.',
   reviewAnywhere: 'Revisar sin editar',
   refusal: {
     outside: {
       title: 'Fuera de la obra',
-      message: 'Estás a %{distance} m de la obra; se permite capturar dentro de %{radius} m.',
+      message: 'Estás a %{distance} m de la obra; se permite capturar hasta a %{radius} m.',
       next: 'Acércate. La captura se abre en cuanto estés dentro.',
     },
     imprecise: {
@@ -119,7 +119,7 @@ const es: typeof en = {
     mocked: {
       title: 'Se detectó una ubicación simulada',
       message: 'Otra app está proporcionando la ubicación, así que la captura está bloqueada.',
-      next: 'Desactiva la app de ubicación simulada en las opciones de desarrollador y vuelve a intentar.',
+      next: 'Desactiva la app de ubicación simulada en las opciones de desarrollador y vuelve a intentarlo.',
     },
     rooted: {
       title: 'Este teléfono no puede capturar',

@@ -28,7 +28,7 @@ const es: typeof en = {
     notStarted: 'Sin iniciar',
     inProgress: 'En curso',
     stalled: 'Sin movimiento',
-    complete: 'Completo',
+    complete: 'Al 100 %',
   },
   block: 'Manzana %{block}',
   blocks: 'Manzanas',

@@ -47,10 +47,10 @@ export const budget = defineArea(
     add: 'Agregar partida',
     added: 'Partida agregada',
     edit: 'Editar partida',
-    mode: 'El avance se mide por',
+    mode: 'Cómo se mide el avance',
     modeHint: {
       units: 'La cantidad ejecutada, como 12 m² de 80.',
-      percent: 'De 0 a 100, para una partida global.',
+      percent: 'De 0 a 100, para una partida alzada.',
       binary: 'Se paga completa al terminarla.',
     },
     locked: 'Tiene avance aprobado, así que su modo, unidad y propiedad no cambian.',

@@ -42,7 +42,7 @@ export const errors = defineArea(
       session_flagged: 'This session has flags. Open it to review it.',
       stale_revision: 'This session was sent again after you opened it. Check it again before you decide.',
       exceeds_quantity:
-        'Approving would pass the quantity of an item. Lower its value or reject the session.',
+        'Approving would exceed the quantity of an item. Lower its value or reject the session.',
       entries_outdated: 'Some entries no longer fit the budget.',
       photos_missing: 'Some photos have not been uploaded.',
       id_in_use: 'An id belongs to another session.',
@@ -88,7 +88,7 @@ export const errors = defineArea(
       time_zone_fixed: 'La zona horaria no puede cambiar cuando ya hay avance aprobado.',
       duplicate_code: 'Ese código o nombre ya se usa en esta obra.',
       property_in_use: 'Tiene sesiones o avance aprobado, que deben conservarse.',
-      model_in_use: 'Hay lotes que usan este modelo de vivienda. Quítaselo antes.',
+      model_in_use: 'Hay lotes que usan este modelo de vivienda. Quítalo antes de esos lotes.',
       item_from_model: 'Esta partida viene de un modelo de vivienda. Cámbiala allí.',
       item_has_progress:
         'Una partida con avance aprobado no puede eliminarse ni cambiar de modo, unidad o propiedad.',
@@ -102,12 +102,12 @@ export const errors = defineArea(
       stale_revision:
         'Esta sesión se reenvió después de que la abrieras. Revísala de nuevo antes de decidir.',
       exceeds_quantity:
-        'Al aprobar se superaría la cantidad de una partida. Reduce su valor o rechaza la sesión.',
-      entries_outdated: 'Algunos registros ya no corresponden al presupuesto.',
+        'Al aprobar se excedería la cantidad de una partida. Reduce su valor o rechaza la sesión.',
+      entries_outdated: 'Algunos avances ya no corresponden al presupuesto.',
       photos_missing: 'Faltan fotos por subir.',
       id_in_use: 'Un identificador pertenece a otra sesión.',
       invalid_value: 'Un valor no corresponde a su partida.',
-      position_refused: 'Una posición no pasó la verificación de ubicación.',
+      position_refused: 'Una ubicación no pasó la verificación.',
       invalid_photo: 'El archivo no es un JPEG completo.',
       too_many_uploads: 'Hay demasiadas fotos a la espera de su sesión.',
       file_unreadable: 'No se pudo leer el archivo. Guárdalo de nuevo como .xlsx o .csv.',

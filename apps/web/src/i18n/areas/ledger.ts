@@ -39,6 +39,6 @@ export const ledger = defineArea(
       adjustment: 'Ajuste de presupuesto',
     },
     empty: 'Nada ejecutado',
-    emptyHint: 'Cada avance aprobado agrega aquí un renglón con el importe que ejecutó.',
+    emptyHint: 'Cada avance aprobado agrega aquí una fila con el importe que ejecutó.',
   },
 );

@@ -69,6 +69,6 @@ export const members = defineArea(
     limitHint: 'No verá nada del resto ni de las obras generales. Un administrador siempre lo ve todo.',
     chooseOne: 'Elige al menos una opción.',
     removeHint:
-      'Perderá el acceso a esta obra. Lo que envió se conserva; lo que aún no envía ya no podrá enviarse.',
+      'Perderá el acceso a esta obra. Lo que envió se conserva; lo que no haya enviado ya no podrá enviarse.',
   },
 );

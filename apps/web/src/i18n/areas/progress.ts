@@ -61,7 +61,7 @@ export const progress = defineArea(
     group: {
       all: 'Todo',
       stalled: 'Dos semanas sin avance',
-      inProgress: 'En proceso',
+      inProgress: 'En curso',
       notStarted: 'Sin iniciar',
       complete: 'Al 100 %',
     },

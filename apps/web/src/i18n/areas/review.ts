@@ -84,7 +84,7 @@ export const review = defineArea(
       upTo: 'Enter 0 to %{limit}.',
       wholeUpTo: 'Enter a whole number from 0 to %{limit}.',
       superseded: 'Superseded: as much or more was already approved, so this entry executes nothing.',
-      exceeds: "This passes the item's quantity. What is left to approve: %{left}.",
+      exceeds: "This exceeds the item's quantity. What is left to approve: %{left}.",
       lowerTo: 'Lower to %{left}',
       leaveOut: 'Leave this entry out',
       outdated: {
@@ -159,9 +159,9 @@ export const review = defineArea(
     reviewerNote: 'Nota de revisión',
     wouldExecute: 'Ejecutaría',
     status: {
-      sent: 'Por revisar',
+      sent: 'En revisión',
       approved: 'Aprobada',
-      lowered: 'Aprobada con ajuste',
+      lowered: 'Aprobada con reducción',
       rejected: 'Rechazada',
       reversed: 'Revertida',
     },
@@ -176,7 +176,7 @@ export const review = defineArea(
       allProjects: 'Todas las obras',
       anyone: 'Cualquiera',
       status: 'Estado',
-      statuses: { sent: 'Pendientes', approved: 'Aprobadas', rejected: 'Rechazadas', all: 'Todas' },
+      statuses: { sent: 'En revisión', approved: 'Aprobadas', rejected: 'Rechazadas', all: 'Todas' },
       from: 'Desde',
       to: 'Hasta',
       backwards: 'El fin es anterior al inicio.',
@@ -205,7 +205,7 @@ export const review = defineArea(
       refused: { one: '1 sesión no se aprobó', other: '%{count} sesiones no se aprobaron' },
     },
     flag: {
-      overlap: 'Traslape',
+      overlap: 'Superposición',
       gallery_photo: 'De la galería',
       reused_photo: 'Foto repetida',
       wrong_clock: 'Reloj desajustado',
@@ -221,7 +221,7 @@ export const review = defineArea(
       wrong_clock:
         'Las horas del teléfono no concuerdan con las del servidor. Guíate por la hora de recepción.',
       earlier_fence:
-        'Una posición queda fuera de la geocerca actual, aunque dentro de una que la obra tuvo antes.',
+        'Una ubicación queda fuera de la geocerca actual, aunque dentro de una que la obra tuvo antes.',
       no_photos: 'Ninguna foto respalda estas cifras.',
       budget_changed: 'El presupuesto se editó después de la captura y un avance ya no le corresponde.',
     },
@@ -231,12 +231,12 @@ export const review = defineArea(
       sent: 'Enviado',
       approved: 'Aprobado',
       toApprove: 'Por aprobar',
-      approveDone: 'Aprobar como hecho',
+      approveDone: 'Aprobar como terminada',
       upTo: 'Escribe de 0 a %{limit}.',
       wholeUpTo: 'Escribe un entero de 0 a %{limit}.',
       superseded: 'Superado: ya había un avance aprobado igual o mayor, así que este no ejecuta nada.',
-      exceeds: 'Rebasa la cantidad de la partida. Saldo por aprobar: %{left}.',
-      lowerTo: 'Bajar a %{left}',
+      exceeds: 'Excede la cantidad de la partida. Saldo por aprobar: %{left}.',
+      lowerTo: 'Reducir a %{left}',
       leaveOut: 'Dejar fuera este avance',
       outdated: {
         item_removed:
@@ -285,14 +285,14 @@ export const review = defineArea(
     resent: {
       title: 'Esta sesión se envió de nuevo',
       explanation:
-        '%{name} envió otra versión después de que la abrieras, y es la que ves ahora. No se aplicó ninguna decisión. Revísala otra vez; los valores que hayas bajado se restablecen.',
+        '%{name} envió otra versión después de que la abrieras, y es la que ves ahora. No se aplicó ninguna decisión. Revísala otra vez; los valores que hayas reducido se restablecen.',
       takeUp: 'Revisar la nueva versión',
     },
     position: {
-      title: 'Posiciones',
+      title: 'Ubicaciones',
       of: { start: 'Inicio', entry: 'Avance', photo: 'Foto' },
       onSite: 'En la obra',
-      fromSite: '%{distance} de distancia a la obra',
+      fromSite: 'a %{distance} de la obra',
       fromAxis: 'a %{distance} del eje',
       accuracy: 'precisión ±%{distance}',
       allowed: 'Se permite capturar hasta a %{distance}.',

@@ -49,7 +49,7 @@ export const terms = defineArea(
       section: { one: '1 tramo', other: '%{count} tramos' },
       property: { one: '1 propiedad', other: '%{count} propiedades' },
     },
-    mode: { binary: 'Hecho o no', percent: 'Porcentaje', units: 'Unidades' },
+    mode: { binary: 'Terminada o no', percent: 'Porcentaje', units: 'Unidades' },
     itemCount: { one: '1 partida', other: '%{count} partidas' },
     generalWorks: 'Obras generales',
     wholeProject: 'Toda la obra',
@@ -65,7 +65,7 @@ export const terms = defineArea(
     budget: 'Presupuesto',
     executed: 'Ejecutado',
     progress: 'Avance',
-    done: 'Hecho',
-    notDone: 'No hecho',
+    done: 'Terminada',
+    notDone: 'Sin terminar',
   },
 );
