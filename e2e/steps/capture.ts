@@ -26,7 +26,7 @@ export async function startCapture(page, propertyCode?) {
 }
 
 /** The list mounts only the cards near the screen, so one further down is searched for. */
-export async function findItem(page, description) {
+async function findItem(page, description) {
   const card = itemCard(page, description).first();
   if (!(await card.isVisible())) await itemSearch(page).fill(description);
   await expect(card).toBeVisible();

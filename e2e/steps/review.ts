@@ -19,7 +19,7 @@ export const queueRows = (page) => page.getByRole('list', { name: 'Sessions' }).
 export const entryCard = (page, description) => page.getByRole('article', { name: description });
 export const decisionCard = (page) => region(page, 'Decision');
 
-export async function openQueue(page) {
+async function openQueue(page) {
   await page.getByRole('navigation', { name: 'Main' }).getByRole('link', { name: 'Review' }).click();
   await expect(page.getByRole('heading', { name: 'Review queue' })).toBeVisible();
 }

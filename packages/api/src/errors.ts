@@ -65,6 +65,13 @@ export interface ErrorBody {
   details?: ErrorDetails;
 }
 
+const NAMED_IN_MESSAGE = 5;
+
+function defaultMessage(code: ErrorCode, details: ErrorDetails | undefined): string {
+  const names = details?.items?.slice(0, NAMED_IN_MESSAGE).map((item) => item.description);
+  return names?.length ? `${ERRORS[code][1]} Items: ${names.join('; ')}` : ERRORS[code][1];
+}
+
 /** An answer of our own server, thrown alike by the server, the fake and the clients. */
 export class ApiError extends Error {
   readonly status: number;
@@ -72,7 +79,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     readonly details?: ErrorDetails,
-    message: string = ERRORS[code][1],
+    message: string = defaultMessage(code, details),
   ) {
     super(message);
     this.status = ERRORS[code][0];

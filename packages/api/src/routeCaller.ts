@@ -46,6 +46,19 @@ export function failureOf(status: number, body: unknown): ApiError | NetworkErro
     : new NetworkError('unexpected_reply', status);
 }
 
+/** Null for anything else, such as a Wi-Fi login page. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** The refusal of a file arrives as bytes too. */
+const bytesOrError = (bytes: ArrayBuffer, _headers: unknown, status = 200): unknown =>
+  status < 300 ? bytes : parseJson(new TextDecoder().decode(bytes));
+
 function translate(error: unknown): unknown {
   if (isCancel(error)) return new NetworkError('cancelled');
   if (!isAxiosError(error)) return error;
@@ -69,7 +82,8 @@ export function createRouteCaller(http: AxiosInstance): RouteCaller {
         url: routePath(spec, params),
         params: query,
         data: body,
-        responseType: spec.reply === 'file' ? 'arraybuffer' : 'json',
+        responseType: 'json',
+        ...(spec.reply === 'file' && { responseType: 'arraybuffer', transformResponse: bytesOrError }),
         transitional: { clarifyTimeoutError: true, silentJSONParsing: true, forcedJSONParsing: true },
         ...config,
         headers: {

@@ -8,14 +8,15 @@ Whole.RM = Big.roundHalfUp;
 
 const MICROS = 10 ** LIMITS.decimalPlaces;
 
-/** round(a × b ÷ divisor), half up, with no floating-point step. */
+// Below this, floating point is off by under 0.0001, which can only change the rounding of a near half.
+const TRUSTED_BELOW = 1e11;
+const NEAR_HALF = 0.001;
+
+/** round(a × b ÷ divisor), half up, exactly as the decimals are written. */
 export function roundedProduct(a: number, b: number, divisor = 1): number {
-  const product = a * b;
-  // Whole numbers multiply exactly, and most lines of a 60,000-line budget have them.
-  if (divisor === 1 && Number.isInteger(a) && Number.isInteger(b) && Number.isSafeInteger(product))
-    return product;
-  const exact = new Whole(a).times(b);
-  return (divisor === 1 ? exact.round() : exact.div(divisor)).toNumber();
+  const near = (a * b) / divisor;
+  if (near >= 0 && near < TRUSTED_BELOW && Math.abs((near % 1) - 0.5) > NEAR_HALF) return Math.round(near);
+  return new Whole(a).times(b).div(divisor).toNumber();
 }
 
 export const addExact = (a: number, b: number): number => new Big(a).plus(b).toNumber();

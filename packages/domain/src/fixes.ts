@@ -13,7 +13,7 @@ export interface Reading extends LatLng {
   mocked?: boolean;
 }
 
-export type PositionVerdict = 'pass' | 'mocked' | 'imprecise' | 'outside';
+type PositionVerdict = 'pass' | 'mocked' | 'imprecise' | 'outside';
 export interface PositionJudgement {
   verdict: PositionVerdict;
   distanceM: number;

@@ -7,7 +7,7 @@ export function propertyKind(type: ProjectType): 'lot' | 'section' | 'property' 
   return type === 'infrastructure' ? 'section' : 'property';
 }
 
-export const STALLED_AFTER_DAYS = 14;
+const STALLED_AFTER_DAYS = 14;
 const DAY_MS = 86_400_000;
 
 export interface PropertyStanding {

@@ -7,7 +7,7 @@ export interface ApprovedEntry {
 }
 
 /** What one approved entry contributes to its item. */
-export interface Share {
+interface Share {
   valueBefore: number;
   value: number;
   amount: number;

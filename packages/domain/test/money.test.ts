@@ -32,6 +32,15 @@ describe('money', () => {
     );
   });
 
+  it('rounds every exact half up, at any size', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 0, max: 10 ** 11 }), (whole) => {
+        expect(lineAmount((whole * 10 + 5) / 1_000, 100)).toBe(whole + 1);
+      }),
+      { seed: 8, numRuns: 2_000 },
+    );
+  });
+
   it('carries any allowed quantity through millionths unchanged', () => {
     fc.assert(
       fc.property(fc.bigInt({ min: 0n, max: 999_999_999n * 10n ** 6n }), (micros) => {

@@ -7,7 +7,7 @@ import { passwordMatches } from './passwords';
 import { hashSecret } from './secrets';
 
 /** Wrong passwords allowed in the window. One person's mistakes stop that person, not their office. */
-export const FAILURE_LIMITS = { emailAtAddress: 10, email: 100, address: 1_000, windowMinutes: 15 };
+const FAILURE_LIMITS = { emailAtAddress: 10, email: 100, address: 1_000, windowMinutes: 15 };
 
 // Each guess is counted before the next is tried, and a hash's 19 MiB are held only once.
 const oneAtATime = pLimit(1);

@@ -55,7 +55,7 @@ export interface LinkRow {
 }
 
 /** A wrong password, kept for a short while so that every server process counts it. */
-export interface SignInFailureRow {
+interface SignInFailureRow {
   emailHash: string;
   address: string;
   expiresAt: Millis;
@@ -97,7 +97,7 @@ export interface MembershipRow {
   propertyIds: string | null;
 }
 
-export interface ModelRow {
+interface ModelRow {
   id: string;
   projectId: string;
   name: string;
@@ -225,7 +225,7 @@ export interface PhotoRow {
 }
 
 /** A replaced photo's file, kept for a while because a running backup may still list it. */
-export interface StrayFileRow {
+interface StrayFileRow {
   file: string;
   strayedAt: Millis;
 }

@@ -52,6 +52,13 @@ function idIn(part: unknown, key: string): string | undefined {
   return value === undefined ? undefined : (id.safeParse(value).data ?? '');
 }
 
+const sessionIdOf = (request: FastifyRequest) => idIn(request.params, 'sessionId')?.toLowerCase() ?? '';
+
+async function claimedProject({ db }: Services, request: FastifyRequest): Promise<string> {
+  const claim = db.selectFrom('sessionClaim').select('projectId').where('id', '=', sessionIdOf(request));
+  return (await claim.executeTakeFirst())?.projectId ?? '';
+}
+
 function demand({ scope }: Grant, action: ProjectAction): void {
   if (!scope) throw new ApiError('not_found');
   if (!may(scope.access, action)) throw new ApiError('forbidden');
@@ -73,7 +80,9 @@ export async function guard(
   }
 
   if ('project' in rule) {
-    const projectId = idIn(request[rule.namedIn ?? 'params'], 'projectId');
+    const { namedIn = 'params' } = rule;
+    const projectId =
+      namedIn === 'claim' ? await claimedProject(services, request) : idIn(request[namedIn], 'projectId');
     const grant = await identify(services, request, projectId ?? '');
     if (projectId !== undefined) demand(grant, rule.project);
     return grant;
@@ -82,7 +91,7 @@ export async function guard(
   const session = await services.db
     .selectFrom('session')
     .selectAll()
-    .where('id', '=', idIn(request.params, 'sessionId')?.toLowerCase() ?? '')
+    .where('id', '=', sessionIdOf(request))
     .executeTakeFirst();
   const grant = await identify(services, request, session?.projectId ?? '');
   if (!session || !grant.scope || sessionSight(grant.scope.access, grant.user.id, session) === 'none') {

@@ -1,24 +1,38 @@
 import { ApiError } from '@progress/api';
 import { sessionSight } from '@progress/domain';
 import { readFile } from 'node:fs/promises';
-import type { Handlers } from '../http/handler';
+import type { Database } from '../database/tables';
+import type { Call, Handlers } from '../http/handler';
 import { cleanCopyPath } from './photoCopies';
 import { photoPath } from './photoFolder';
 import { uploadPhoto } from './upload';
 
+async function visiblePhoto(db: Database, { params, scope, user }: Call<'getPhoto'>) {
+  const photo = await db
+    .selectFrom('photo')
+    .leftJoin('session', 'session.id', 'photo.sessionId')
+    .selectAll('photo')
+    .select(['session.status', 'session.propertyId'])
+    .where('photo.id', '=', params.photoId)
+    .where('photo.sessionId', '=', params.sessionId)
+    .executeTakeFirst();
+  if (!photo) throw new ApiError('not_found');
+  if (photo.entryId === null && photo.userId === user.id) return { photo, seesAll: true };
+
+  const { status } = photo;
+  const sight =
+    photo.entryId !== null && status ? sessionSight(scope.access, user.id, { ...photo, status }) : 'none';
+  if (sight === 'none' || (sight === 'approvedOnly' && photo.approvedVersion === null))
+    throw new ApiError('not_found');
+  return { photo, seesAll: sight === 'full' };
+}
+
 export const photoHandlers = {
   uploadPhoto,
 
-  async getPhoto({ params, query, scope, session, user, request, reply }, { db, storage }) {
-    const seesAll = sessionSight(scope.access, user.id, session) === 'full';
-    const photo = await db
-      .selectFrom('photo')
-      .selectAll()
-      .where('id', '=', params.photoId)
-      .where('sessionId', '=', session.id)
-      .where(seesAll ? 'entryId' : 'approvedVersion', 'is not', null)
-      .executeTakeFirst();
-    if (!photo) throw new ApiError('not_found');
+  async getPhoto(call, { db, storage }) {
+    const { query, request, reply } = call;
+    const { photo, seesAll } = await visiblePhoto(db, call);
 
     const untouched = seesAll && query.size === 'original';
     const etag = `"${photo.sha256}-${untouched ? 'sent' : query.size}"`;

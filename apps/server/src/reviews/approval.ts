@@ -59,14 +59,7 @@ export async function approve(
   const excess = steps
     .filter(({ outcome }) => outcome.exceedsQuantity)
     .map(({ item }) => ({ itemId: item.id, description: item.description, limit: remainingValue(item) }));
-  if (excess.length > 0) {
-    const names = excess.map((item) => item.description).join('; ');
-    throw new ApiError(
-      'exceeds_quantity',
-      { items: excess },
-      `Approving would pass the quantity of: ${names}`,
-    );
-  }
+  if (excess.length > 0) throw new ApiError('exceeds_quantity', { items: excess });
 
   const decided = { status: 'approved', approvedVersion: project.version } as const;
   await updateRows(

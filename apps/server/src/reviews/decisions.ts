@@ -1,5 +1,5 @@
 import { ApiError, type ReviewDecision } from '@progress/api';
-import { mayReviewSession } from '@progress/domain';
+import { canBecome, mayReviewSession } from '@progress/domain';
 import type { SessionRow } from '../database/tables';
 import type { ProjectScope } from '../http/handler';
 import type { ProjectWrite } from '../projects/projectLock';
@@ -70,7 +70,7 @@ export async function decide(
   review: ReviewDecision,
 ) {
   const session = await sessionToDecide(write, reviewer, sessionId);
-  if (session.status !== 'sent') throw new ApiError('session_reviewed');
+  if (!canBecome(session.status, 'approved')) throw new ApiError('session_reviewed');
   if (session.revision !== review.revision) throw new ApiError('stale_revision');
   const note = review.note || null;
   if (review.decision === 'reject') return reject(write, reviewer, session, note);

@@ -35,6 +35,14 @@ describe('an upload', () => {
     expect(await storedFiles()).toEqual(before);
   });
 
+  it('can be read back by its uploader alone until a session claims it', async () => {
+    const project = await office.open();
+    const [bytes, params] = [await jpeg(), { sessionId: randomUUID(), photoId: randomUUID() }];
+    await upload(project, bytes, params);
+    expect(await download(project.capturer, params)).toEqual(bytes);
+    expect(await refusal(download(office.admin, params))).toEqual({ code: 'not_found' });
+  });
+
   it('that is not a whole JPEG is refused and leaves no file', async () => {
     const project = await office.open();
     const whole = await jpeg({ width: 640, height: 480 });

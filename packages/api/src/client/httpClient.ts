@@ -1,12 +1,12 @@
 import { LIMITS } from '@progress/domain';
 import axios, { type AxiosRequestConfig, type AxiosResponseTransformer } from 'axios';
-import { createRouteCaller, failureOf, NetworkError } from '../routeCaller';
+import { createRouteCaller, failureOf, NetworkError, parseJson } from '../routeCaller';
 import { routes } from '../routes';
 import { routePath } from '../routes/routeSpec';
 import type { StoredSession } from '../schemas/sessions';
 import { createAuthorizer } from './authorizer';
 import type { FileUploader, ProgressClient, TokenKeeper, Transfer } from './progressClient';
-import { bytesOrError, checked, checkedBundle, checkedJpeg, parseJson } from './replyChecks';
+import { checked, checkedBundle, checkedJpeg } from './replyChecks';
 import { REQUEST_LIMIT_MS, withTimeLimit } from './timeLimit';
 
 /**
@@ -125,8 +125,7 @@ export function createHttpClient(options: HttpClientOptions): ProgressClient {
     },
 
     async getPhoto(params, size, transfer) {
-      const request: Request<ArrayBuffer> = (config) =>
-        call('getPhoto', { params, query: { size } }, { ...config, transformResponse: bytesOrError });
+      const request: Request<ArrayBuffer> = (config) => call('getPhoto', { params, query: { size } }, config);
       return checkedJpeg(await large(request, transfer));
     },
 

@@ -30,16 +30,3 @@ export function checkedJpeg(reply: ArrayBuffer): Uint8Array<ArrayBuffer> {
   if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw new NetworkError('unexpected_reply');
   return bytes;
 }
-
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
-/** A refusal of a photo arrives as bytes too, and an expired token must be told from the rest. */
-export function bytesOrError(bytes: ArrayBuffer, _headers: unknown, status = 200): unknown {
-  return status < 300 ? bytes : parseJson(new TextDecoder().decode(bytes));
-}

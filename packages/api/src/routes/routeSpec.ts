@@ -2,14 +2,15 @@ import type { ProjectAction } from '@progress/domain';
 import type { z } from 'zod';
 
 /**
- * Who may call a route. `project` finds the project by `projectId` in the path, or where `namedIn` says;
+ * Who may call a route. `project` finds the project by `projectId` in the path, or where `namedIn` says:
+ * `claim` is the project that the path's session was reserved for, which it has from its first upload.
  * `session` finds it through the stored session that the path names.
  */
 export type RouteAccess =
   | 'public'
   | 'signedIn'
   | 'admin'
-  | { project: ProjectAction; namedIn?: 'query' | 'body' }
+  | { project: ProjectAction; namedIn?: 'query' | 'body' | 'claim' }
   | { session: ProjectAction };
 
 export interface RouteSpec {

@@ -35,8 +35,8 @@ export const sessionRoutes = defineRoutes({
   getPhoto: {
     method: 'GET',
     path: '/sessions/:sessionId/photos/:photoId',
-    summary: 'A photo',
-    access: { session: 'seeApproved' },
+    summary: 'A photo; until a session claims it, for its uploader alone',
+    access: { project: 'seeApproved', namedIn: 'claim' },
     query: schema.photoQuery,
     reply: 'file',
   },

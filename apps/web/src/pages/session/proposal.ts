@@ -14,7 +14,7 @@ export interface Proposal {
 }
 
 /** The entry as the server worked it out. */
-export function asStored(entry: StoredEntry): Proposal {
+function asStored(entry: StoredEntry): Proposal {
   const { value, progressAfter, executedAmount, superseded } = entry;
   const problem = entry.outdated ? 'outdated' : entry.exceedsQuantity ? 'exceedsQuantity' : null;
   return { value, lowered: false, progressAfter, executedAmount, superseded, problem };
