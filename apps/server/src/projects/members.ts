@@ -81,9 +81,10 @@ export async function listCapturers(db: Database, { projectId, access }: Project
   const people = await db
     .selectFrom('user')
     .select(['user.id', 'user.displayName'])
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('session')
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('session')
           .select('session.id')
           .where('session.projectId', '=', projectId)
           .whereRef('session.userId', '=', 'user.id')
