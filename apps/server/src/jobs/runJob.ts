@@ -6,6 +6,8 @@ import type { JobInput, JobName, JobOutput } from './jobList';
 import type { JobReply } from './jobProcess';
 
 const JOB_MEMORY_MB = 1_536;
+// Jobs make many short-lived rows, and the default of 16 has them copied again and again.
+const JOB_NURSERY_MB = 64;
 const JOB_SECONDS = 60;
 const oneOfTwo = pLimit(2);
 
@@ -21,7 +23,11 @@ const LOADER = EXTENSION === '.ts' ? ['--import', 'tsx'] : [];
 export function runJob<Name extends JobName>(name: Name, input: JobInput<Name>): Promise<JobOutput<Name>> {
   return oneOfTwo(async () => {
     const child = fork(ENTRY, {
-      execArgv: [...LOADER, `--max-old-space-size=${JOB_MEMORY_MB}`],
+      execArgv: [
+        ...LOADER,
+        `--max-old-space-size=${JOB_MEMORY_MB}`,
+        `--max-semi-space-size=${JOB_NURSERY_MB}`,
+      ],
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
       timeout: JOB_SECONDS * 1000,

@@ -1,4 +1,6 @@
 import { ApiError } from '@progress/api';
+import { LRUCache } from 'lru-cache';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services';
 import { prepared } from '../database/prepared';
 import type { Database, ProjectRow } from '../database/tables';
@@ -10,6 +12,9 @@ export interface ProjectWrite {
   /** The server's clock, never earlier than the project's last write, so a closed period stays closed. */
   at: number;
 }
+
+// One write holds a project's lock and one stands ready. More would only keep connections from other requests.
+const turnsByProject = new LRUCache<string, LimitFunction>({ max: 1_000, memoMethod: () => pLimit(2) });
 
 const raiseVersion = prepared((db, { projectId, at }: { projectId: string; at: number }) =>
   db
@@ -28,11 +33,12 @@ export function writeProject<Result>(
   projectId: string,
   work: (write: ProjectWrite) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
+  const whileLocked = async (trx: Database) => {
     const [project] = await raiseVersion(trx, { projectId, at: now() });
     if (!project) throw new ApiError('not_found');
     return work({ trx, project, at: project.updatedAt });
-  });
+  };
+  return turnsByProject.memo(projectId)(() => db.transaction().execute(whileLocked));
 }
 
 /** Several reads that see one state of the database. */

@@ -74,7 +74,8 @@ function toPhoto(row: LoadedPhoto): StoredPhoto {
   const { id, sha256, lat, lng, accuracyM } = row;
   const source = row.source ?? 'camera';
   return {
-    ...{ id, remotePath: remotePathOf(row), sha256, takenAt: toIso(row.takenAt ?? row.uploadedAt) },
+    id,
+    ...{ remotePath: remotePathOf(row), sha256, takenAt: toIso(row.takenAt ?? row.uploadedAt) },
     ...{ source, lat, lng, accuracyM },
     flags: raisedFlags({
       gallery_photo: source === 'gallery',
@@ -109,7 +110,8 @@ function toEntry(
   const figures = figuresOf(row, item, propertyId);
   const waits = row.status === 'sent';
   return {
-    ...{ id, budgetItemId: row.itemId, code, chapter, description, mode, unit, quantity, amount },
+    id,
+    ...{ budgetItemId: row.itemId, code, chapter, description, mode, unit, quantity, amount },
     ...{
       value,
       approvedValue,

@@ -16,7 +16,7 @@ import { checkPositions } from './positionChecks';
 
 /** Values are held against the whole item, never against what is approved: overlap is the reviewer's to settle. */
 async function checkedEntries({ trx }: ProjectWrite, record: SessionRecord) {
-  const entries = record.entries.map((entry) => ({ ...entry, itemId: entry.budgetItemId }));
+  const entries = record.entries.map((entry) => ({ itemId: entry.budgetItemId, ...entry }));
   const items = await loadItems(
     trx,
     entries.map((entry) => entry.itemId),
@@ -30,7 +30,7 @@ async function checkedEntries({ trx }: ProjectWrite, record: SessionRecord) {
     return refusal ? [{ entryId: entry.id, description: item.description, ...refusal }] : [];
   });
   if (refused.length > 0) throw new ApiError('invalid_value', { entries: refused });
-  return pairs;
+  return pairs.map(({ entry, item }) => ({ entry, item, outcome: entryOutcome(item, entry.value) }));
 }
 
 function hasWrongClock({ project, at }: ProjectWrite, record: SessionRecord): boolean {
@@ -66,7 +66,7 @@ async function storeRevision(write: ProjectWrite, identity: Identity, record: Se
   }
   await insertEntries(
     write,
-    pairs.map(({ entry, item }, position) => ({
+    pairs.map(({ entry, item, outcome }, position) => ({
       id: entry.id,
       sessionId: identity.id,
       position,
@@ -84,7 +84,7 @@ async function storeRevision(write: ProjectWrite, identity: Identity, record: Se
       approvedValue: null,
       approvedVersion: null,
       valueBefore: item.approvedValue,
-      progressAfter: entryOutcome(item, entry.value).progressAfter,
+      progressAfter: outcome.progressAfter,
       executedAmount: 0,
     })),
   );
@@ -105,7 +105,7 @@ async function storeRevision(write: ProjectWrite, identity: Identity, record: Se
       earlierFence: Number(underEarlierFence.size > 0),
       entryCount: pairs.length,
       photoCount,
-      sentAmount: sumOf(pairs, ({ entry, item }) => entryOutcome(item, entry.value).executedAmount),
+      sentAmount: sumOf(pairs, ({ outcome }) => outcome.executedAmount),
       executedAmount: 0,
       lowered: 0,
       reversed: 0,

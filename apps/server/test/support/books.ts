@@ -32,6 +32,12 @@ export async function expectBalancedBooks(admin, { params }) {
   for (const property of properties) {
     expect(property).toMatchObject(sums(items.filter((item) => item.propertyId === property.id)));
   }
+  const chapters = await admin.call('listChapters', { params });
+  expect(total(chapters, 'itemCount')).toBe(items.length);
+  for (const { chapter, ...figures } of chapters) {
+    const own = items.filter((item) => item.chapter === chapter);
+    expect(figures).toEqual({ ...sums(own), itemCount: own.length });
+  }
   expect(total(await allPages(admin, 'listLedger', params), 'amount')).toBe(project.executedAmount);
   return { project, properties, items };
 }

@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as afterOtherRequests, setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { SqliteHandle } from './SqliteHandle';
 
@@ -12,6 +12,12 @@ const IDLE_READERS = 2;
 export interface Lease {
   handle: SqliteHandle;
   release: () => void;
+}
+
+interface WaitingWrite {
+  /** Gives the function that announces its result. */
+  run: () => () => void;
+  refuse: (error: unknown) => void;
 }
 
 /** SQLite's own wait for a lock would stop the thread, and every other request with it. */
@@ -32,6 +38,7 @@ async function whenUnlocked<Result>(attempt: () => Result): Promise<Result> {
 export class SqliteFile {
   readonly #writeTurn = pLimit(1);
   readonly #readers: SqliteHandle[] = [];
+  readonly #waiting: WaitingWrite[] = [];
 
   private constructor(
     private readonly path: string,
@@ -54,9 +61,23 @@ export class SqliteFile {
     return { handle, release };
   }
 
-  /** One statement, as a transaction of its own. */
+  /** One statement, all or nothing. Those that arrive together share a commit, and so one wait for the disk. */
   write<Result>(statement: (handle: SqliteHandle) => Result): Promise<Result> {
-    return this.#writeTurn(() => whenUnlocked(() => statement(this.writer)));
+    return new Promise((resolve, refuse) => {
+      const run = () => resolve.bind(null, statement(this.writer));
+      if (this.#waiting.push({ run, refuse }) === 1) void this.#writeTurn(() => this.#commitWaiting());
+    });
+  }
+
+  async #commitWaiting(): Promise<void> {
+    await afterOtherRequests();
+    const writes = this.#waiting.splice(0);
+    const together = this.writer.database.transaction(() => writes.map(({ run }) => run()));
+    const announcers =
+      writes.length > 1 && (await whenUnlocked(() => together.immediate()).catch(() => false as const));
+    if (announcers) return announcers.forEach((announce) => announce());
+    // One that failed has undone them all. Taken singly, it fails alone.
+    for (const { run, refuse } of writes) await whenUnlocked(run).then((announce) => announce(), refuse);
   }
 
   /** Resolves once a write transaction is open. Other writes wait until the lease is released. */
