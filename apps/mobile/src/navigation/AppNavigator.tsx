@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAutoRefresh } from '@/hooks/useAutoRefresh';
+import { useStayAwake } from '@/hooks/useStayAwake';
 import { MyProjectsScreen } from '@/screens/Projects/MyProjectsScreen';
 import { DownloadProjectsScreen } from '@/screens/Projects/DownloadProjectsScreen';
 import { SettingsScreen } from '@/screens/Account/SettingsScreen';
@@ -22,6 +23,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 export function AppNavigator() {
   useAutoRefresh();
+  useStayAwake();
   return (
     <Stack.Navigator initialRouteName="MyProjects" screenOptions={{ headerShown: false }}>
       <Stack.Screen name="MyProjects" component={MyProjectsScreen} />

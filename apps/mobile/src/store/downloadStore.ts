@@ -12,6 +12,9 @@ export type DownloadJob =
   /** The project is stored, and some of its older photos are not. */
   | { step: 'photosLeft' };
 
+export const isRunning = (job: DownloadJob | undefined): job is DownloadProgress =>
+  job !== undefined && job.step !== 'failed' && job.step !== 'photosLeft';
+
 interface DownloadState {
   /** By project id. A download that ended well, or was cancelled, has none. */
   jobs: Record<string, DownloadJob | undefined>;

@@ -131,6 +131,7 @@ describe('pictures', () => {
     const takePictureAsync = jest
       .fn()
       .mockRejectedValueOnce(Object.assign(new Error(), { code: 'ERR_CAMERA_NOT_READY' }))
+      .mockRejectedValueOnce(Object.assign(new Error(), { code: 'ERR_CAMERA_OUTPUT_NOT_READY' }))
       .mockResolvedValueOnce({ uri: 'shot.jpg' })
       .mockRejectedValueOnce(new Error('No space left'));
     expect(await takePicture({ takePictureAsync })).toMatchObject({ uri: 'shot.jpg' });

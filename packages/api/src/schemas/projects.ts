@@ -57,6 +57,8 @@ export type Membership = z.infer<typeof membership>;
 /** A project as one caller sees it: with their access, and totals over the properties they reach. */
 export const project = projectFields.extend(membershipFields.shape).extend({
   id,
+  // A phone knows fewer time zones than the server, and must not refuse a project for that.
+  timeZone: z.string(),
   archived: z.boolean(),
   isAdmin: z.boolean(),
   totalBudget: z.number(),

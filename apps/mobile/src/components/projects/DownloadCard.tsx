@@ -10,7 +10,7 @@ import { ThinBar } from '@/components/shared/ThinBar';
 import { problemText } from '@/i18n/problemText';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
-import { useDownloadStore } from '@/store/downloadStore';
+import { isRunning, useDownloadStore } from '@/store/downloadStore';
 import { PREVIEW_CAP_BYTES } from '@/sync/fetchPreviews';
 import type { DownloadProgress } from '@/sync/refreshProject';
 import { spacing } from '@/theme/tokens';
@@ -40,7 +40,7 @@ export function DownloadCard({ project, downloaded, onOpen }: Props) {
   const { id, name } = project;
   const job = useDownloadStore((state) => state.jobs[id]);
   const { download, cancel } = useDownloadStore.getState();
-  const running = job && job.step !== 'failed' && job.step !== 'photosLeft' ? job : null;
+  const running = isRunning(job) ? job : null;
 
   return (
     <ListCard

@@ -76,6 +76,13 @@ test('iOS asks for the camera, chosen photos and location in use, with reasons i
   }
 });
 
+test("Android compiles the camera without its barcode kit, and the upload without a time limit of the library's", async () => {
+  const task = 'android/src/main/java/expo/modules/filesystem/FileSystemUploadTask.kt';
+  expect(await readFile(join(packageFolder('expo-file-system'), task), 'utf8')).toContain('.readTimeout(0,');
+  const { configuration } = await expo('autolinking', ['resolve', '--platform', 'android']);
+  expect(configuration.buildFromSource).toEqual(['expo-camera', 'expo-file-system']);
+}, 120_000);
+
 test('iOS builds expo-location from the source that reports simulated positions', async () => {
   const source = await readFile(join(packageFolder('expo-location'), 'ios/LocationUtils.swift'), 'utf8');
   expect(source).toMatch(/"mocked": .*isSimulatedBySoftware/);

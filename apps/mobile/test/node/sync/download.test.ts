@@ -1,3 +1,4 @@
+import { routes } from '@progress/api';
 import { expect, test } from 'vitest';
 import { listPreviews } from '@/repositories/approvedPhotoRepository';
 import { listChapterTotals, listItems, listProperties, readProject } from '@/repositories/budgetRepository';
@@ -169,6 +170,13 @@ test('narrowed access takes the other lots and their photos off the phone, and e
   await refreshProject(phone, project.id);
   expect(await listLocalProjects(phone.db)).toMatchObject([{ availability: 'accessEnded' }]);
   expect([await phone.files.list(), await listProperties(phone.db, project.id)]).toEqual([[], []]);
+});
+
+test("a project is accepted in a time zone that the phone's own tables lack", async () => {
+  const [project] = await (await fieldSite()).phone.client.listProjects();
+  expect(routes.listProjects.reply.safeParse([{ ...project, timeZone: 'America/Newer_Zone' }]).success).toBe(
+    true,
+  );
 });
 
 test('the latest approved photos are part of a download: it ends with them or with nothing', async () => {
