@@ -36,10 +36,11 @@ export const hasSameContent = (local: WholeSession, stored: StoredSession): bool
 
 /**
  * What a session holds beyond an earlier version of it that has been reviewed. Units that the reviewer
- * has already judged are taken off, so that they are not claimed twice. After a rejection, it all remains.
+ * has already judged are taken off, so that they are not claimed twice. After a rejection it all remains,
+ * unless it is just what was rejected.
  */
 export function entriesBeyond(local: WholeSession, reviewed: StoredSession): WholeEntry[] {
-  if (reviewed.status === 'rejected') return local.entries;
+  if (reviewed.status === 'rejected') return hasSameContent(local, reviewed) ? [] : local.entries;
   const judged = new Map(reviewed.entries.map((entry) => [entry.budgetItemId, entry]));
   return local.entries.flatMap((entry) => {
     const earlier = judged.get(entry.budgetItemId);

@@ -3,12 +3,13 @@ import { openDatabase } from '@/db/database';
 import type { SqliteConnection } from '@/db/sqliteConnection';
 
 /** A real SQLite behind the app's connection. */
-export function connectInNode(file = ':memory:'): SqliteConnection {
-  const sqlite = new Sqlite(file);
+export function connectTo(sqlite: Sqlite.Database): SqliteConnection {
+  const prepared = new Map<string, Sqlite.Statement>();
   return {
     exec: async (statements) => void sqlite.exec(statements),
     async query(text, params) {
-      const statement = sqlite.prepare(text);
+      const statement = prepared.get(text) ?? sqlite.prepare(text);
+      prepared.set(text, statement);
       if (statement.reader) return statement.raw().all(params) as unknown[][];
       statement.run(params);
       return [];
@@ -17,4 +18,5 @@ export function connectInNode(file = ':memory:'): SqliteConnection {
   };
 }
 
+export const connectInNode = (file = ':memory:') => connectTo(new Sqlite(file));
 export const openTestDatabase = (file?: string) => openDatabase(connectInNode(file));

@@ -118,6 +118,17 @@ test('an edit of a version since rejected is kept whole, photos included', async
   expect(await stored(rest.id)).toMatchObject({ photoCount: 1, entries: [{ value: 4 }, { value: 40 }] });
 });
 
+test('a session finished again unchanged takes its rejection, and is not made ready a second time', async () => {
+  const { admin, phone, id, ready, stored } = await afterLostReply();
+  await reopenSession(phone, id);
+  await ready([]);
+  await reject(admin, await stored(id), 'Too much');
+
+  expect(await sendSession(phone, id)).toBeNull();
+  expect(await listUnsentSessions(phone.db)).toEqual([]);
+  expect(await phone.session(id)).toMatchObject({ status: 'rejected', reviewNote: 'Too much' });
+});
+
 test.each([true, false])(
   'a discarded session that the server has comes back as Sent (seen before: %s)',
   async (seen) => {
