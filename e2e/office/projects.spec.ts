@@ -109,6 +109,8 @@ test('sections are pasted, refused when repeated, renamed and removed', async ({
 
   await button(page, 'Edit T1').click();
   await field(page, 'Code').fill('North');
+  await page.keyboard.press('Escape');
+  await expect(field(page, 'Code')).toHaveValue('North');
   await saveDialog(page);
   await button(page, 'Remove T2').click();
   await saveDialog(page, 'Remove');

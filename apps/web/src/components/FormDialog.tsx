@@ -10,11 +10,12 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** Mount it to open it. A stray click outside does not throw away what was typed. */
+/** Mount it to open it. Neither a click outside nor Escape throws away what was typed. */
 export function Dialog({ title, onClose, size = 'md', children }: DialogProps) {
   const t = useText();
   // Mantine hands the focus back only when a modal closes while still mounted.
   const [opener] = useState(() => document.activeElement);
+  const [edited, setEdited] = useState(false);
   useEffect(
     () => () => {
       if (opener instanceof HTMLElement) opener.focus({ preventScroll: true });
@@ -30,6 +31,8 @@ export function Dialog({ title, onClose, size = 'md', children }: DialogProps) {
       radius="lg"
       padding="lg"
       closeOnClickOutside={false}
+      closeOnEscape={!edited}
+      onInput={() => setEdited(true)}
       closeButtonProps={{ 'aria-label': t('common.close'), radius: 'xl' }}
       styles={{ title: { fontSize: 20, fontWeight: 600, lineHeight: 1.3 } }}
     >

@@ -39,7 +39,7 @@ function PropertyRows({ properties, now }: { properties: Property[]; now: number
             checked={group === shown}
             onChange={() => setShown(group)}
           >
-            {t(`progress.group.${group}`)} {format.number(groups[group].length)}
+            {t(`progress.group.${group}`)} · {format.number(groups[group].length)}
           </Chip>
         ))}
       </Group>
