@@ -7,10 +7,12 @@ export type PhotoFix = { fix: PassedFix } | { refusal: 'outside' | 'mocked' | 'h
 
 /** The answer for a picture taken now, or null while the position is only imprecise or unknown. */
 export function photoFixNow(tracker: SiteTracker): PhotoFix | null {
-  const { currentPass, contradiction } = tracker;
+  const { currentPass, currentFix, contradiction } = tracker;
   if (currentPass) return { fix: currentPass };
   // Losing the signal after leaving must not let a picture be carried back onto the site.
-  return contradiction && { refusal: contradiction };
+  if (!currentFix) return contradiction && { refusal: contradiction };
+  if (currentFix.verdict === 'mocked') return { refusal: 'mocked' };
+  return currentFix.showsOutside ? { refusal: 'outside' } : null;
 }
 
 /** Holds a picture's place while the user steps to a window. */

@@ -99,13 +99,13 @@ describe('a photo', () => {
     expect(photoFixNow(tracker)).toEqual({ refusal });
   });
 
-  test('taken after leaving is refused although the signal has since been lost', async () => {
+  test('taken after leaving is refused while the signal is lost, and held once a rough fix returns', async () => {
     const { tracker, give } = await onSite();
     give(200);
     await wait(MINUTE);
     expect(photoFixNow(tracker)).toEqual({ refusal: 'outside' });
-    give(200, { accuracyM: 90 });
-    expect(photoFixNow(tracker)).toEqual({ refusal: 'outside' });
+    give(100, { accuracyM: 90 });
+    expect(photoFixNow(tracker)).toBeNull();
   });
 
   test('is held while the fix is imprecise, and takes the fix that then passes', async () => {
