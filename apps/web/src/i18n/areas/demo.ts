@@ -36,7 +36,7 @@ export const demo = defineArea(
   },
   {
     title: 'Un día de obra, desde tu escritorio',
-    phone: 'La aplicación del teléfono',
+    phone: 'La app del teléfono',
     tryIt: 'Prueba el trabajo completo',
     steps: {
       signIn: 'En el teléfono, entra como %{contractor} con la contraseña %{password}.',
@@ -48,7 +48,7 @@ export const demo = defineArea(
     openPlatform: 'Abrir la plataforma web',
     controls: 'El entorno del teléfono',
     controlsHint:
-      'Esta página sustituye la ubicación, la red y la cámara del navegador. La aplicación las comprueba como siempre.',
+      'Esta página sustituye la ubicación, la red y la cámara del navegador. La app las comprueba como siempre.',
     site: 'En la obra',
     position: 'Ubicación',
     whereabouts: { onSite: 'En obra', away: 'A 400 m', poorSignal: 'Mala señal' },
@@ -59,7 +59,7 @@ export const demo = defineArea(
     roles: {
       contractor: 'Contratista: captura y sigue lo aprobado',
       reviewer: 'Revisor de oficina: aprueba, reduce o rechaza',
-      supervisor: 'Supervisora de la promotora: captura y vigila cada lote',
+      supervisor: 'Supervisora del desarrollador: captura y vigila cada lote',
       architect: 'Arquitecto: captura y revisa las sesiones de otros',
       inspector: 'Inspectora municipal: audita y exporta el historial',
       client: 'Clienta: ve el avance aprobado de su remodelación',
