@@ -5,20 +5,12 @@ import { houseModels } from '@/db/schema';
 import { tokenKeeperFor } from '@/services/tokenKeeper';
 import { activeAccount, useAccountStore } from '@/store/accountStore';
 import { device } from './support/device';
+import { openEstate } from './support/estate';
 
-// Only signing in and out are stood in for.
-jest.mock('@progress/api', () => {
-  const api = jest.requireActual('@progress/api');
-  const signIn = async (email) => ({
-    token: `token of ${email}`,
-    refreshToken: 'refresh',
-    user: { id: email.split('@')[0], email, displayName: email, isAdmin: false },
-  });
-  return {
-    ...api,
-    createHttpClient: (options) => ({ ...api.createHttpClient(options), signIn, signOut: async () => {} }),
-  };
-});
+jest.mock('@progress/api', () => ({
+  ...jest.requireActual('@progress/api'),
+  createHttpClient: (options) => jest.requireActual('./support/device').device.server.connect(options),
+}));
 jest.mock('expo-secure-store', () => ({
   ...jest.requireActual('./support/nativeModules').secureStore,
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device, once unlocked',
@@ -27,11 +19,12 @@ jest.mock('expo-secure-store', () => ({
 
 const SERVER = 'https://progress.example.test';
 const state = () => useAccountStore.getState();
-const signIn = (name, server = SERVER) => state().signIn(server, `${name}@example.test`, 'password');
+const signIn = (name, server = SERVER) => state().signIn(server, `${name}@example.test`, 'right');
 const work = async () => (await activeAccount().db.select().from(houseModels)).map(({ name }) => name);
 const saveWork = (name) =>
   activeAccount().db.write([], (tx) => tx.insert(houseModels).values({ projectId: 'p', id: name, name }));
 
+beforeEach(openEstate);
 afterEach(() => jest.restoreAllMocks());
 
 test('tokens left in the keychain by an earlier install are cleared on first run', async () => {
@@ -55,11 +48,12 @@ test.each([
     await signIn('carla');
     await saveWork('slab');
     spoil();
+    device.server.switches.offline = true;
     await state().restore();
     await expect(activeAccount().client.listProjects()).rejects.toMatchObject({ kind: 'unreachable' });
     expect(state().status).toBe('signedIn');
 
-    device.serverRefusal = 'unauthenticated';
+    device.server.switches.offline = false;
     await expect(activeAccount().client.listProjects()).rejects.toMatchObject({ code: 'refresh_refused' });
     expect(state()).toMatchObject({
       status: 'signedOut',
@@ -94,11 +88,12 @@ test("a request of the previous user can neither read nor replace the next one's
   await signIn('carla');
   const previous = tokenKeeperFor(activeAccount().key);
   await signIn('diego');
+  const current = tokenKeeperFor(activeAccount().key);
+  const issued = await current.read();
   await previous.write({ token: 'late', refreshToken: 'late' });
   expect(await previous.read()).toBeNull();
-  expect(await tokenKeeperFor(activeAccount().key).read()).toMatchObject({
-    token: 'token of diego@example.test',
-  });
+  expect(issued).not.toBeNull();
+  expect(await current.read()).toEqual(issued);
 });
 
 test('a database from a newer release is explained on the sign-in screen', async () => {

@@ -4,13 +4,12 @@ import { useLanguageStore } from '@/i18n/languageStore';
 import { useAccountStore } from '@/store/accountStore';
 import { App } from '../../App';
 import { device } from './support/device';
-import { received } from './support/scriptedServer';
+import { openEstate, PROJECT_ID } from './support/estate';
 
-jest.mock('@progress/api', () => {
-  const api = jest.requireActual('@progress/api');
-  const { scriptedClient } = jest.requireActual('./support/scriptedServer');
-  return { ...api, createHttpClient: (options) => scriptedClient(api, options) };
-});
+jest.mock('@progress/api', () => ({
+  ...jest.requireActual('@progress/api'),
+  createHttpClient: (options) => jest.requireActual('./support/device').device.server.connect(options),
+}));
 
 async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
@@ -40,7 +39,9 @@ async function openProjectAs(email) {
   await screen.findByText('Progress by chapter');
 }
 
-beforeEach(() => void (received.length = 0));
+const received = () => device.server.sessionsOf(PROJECT_ID).filter(({ status }) => status === 'sent');
+
+beforeEach(openEstate);
 
 test('a wrong password is refused with a message, and the right one leads to My projects', async () => {
   launchApp();
@@ -72,13 +73,13 @@ test('a capturer downloads, captures in all three modes offline, reviews, and se
 
   await press('Finish');
   await screen.findByText('No connection; your session is saved and ready to send');
-  expect(received).toEqual([]);
+  expect(received()).toEqual([]);
 
   device.isConnected = true;
   await press(/^(Retry|Finish)/);
   await screen.findByText('Session sent');
   expect(
-    received.map(({ entries }) => entries.map(({ budgetItemId, value }) => [budgetItemId, value])),
+    received().map(({ entries }) => entries.map(({ budgetItemId, value }) => [budgetItemId, value])),
   ).toEqual([
     [
       ['slab-a', 5],
@@ -119,7 +120,7 @@ test('a session that is a draft again is never shown as sent, and can be finishe
   await press('Review');
   await press('Finish');
   await screen.findByText('Session sent');
-  expect(received).toHaveLength(1);
+  expect(received()).toHaveLength(1);
 });
 
 test('a question opens no modal of its own on iOS, where nested ones can stay on screen', async () => {

@@ -172,6 +172,7 @@ describe.each(Object.keys(BACKENDS))('%s', (name) => {
     await send(made);
     expect(await viewer.download()).toMatchObject({ pending: [], photos: [], sessions: [] });
     expect(await viewer.client.getItemHistory(office.id, slab.id)).toEqual([]);
+    expect(await viewer.client.getOwnSessions(office.id, [])).toEqual([]);
     await refused(viewer.client.getPhoto(photo, 'thumb'), 'not_found');
     await refused(viewer.send(await session([[slab, 1]])), 'forbidden');
 

@@ -9,9 +9,9 @@ const factoryState = () => ({
   files: new Map(),
   secrets: new Map(),
   extra: { serverUrl: 'https://progress.example.test', hasGoogleMapsKey: false },
+  /** The in-memory API, for a test that has opened one. */
+  server: null,
   isConnected: true,
-  /** The error code that the server answers every request with, or null where it cannot be reached. */
-  serverRefusal: null,
   isRooted: false,
   locationGranted: true,
   position: { ...SITE, accuracyM: 10, mocked: false },

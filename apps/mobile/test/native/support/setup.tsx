@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
-import { device, resetDevice, wipeDevice } from './device';
+import { resetDevice, wipeDevice } from './device';
 
 jest.mock(
   '../../../../../node_modules/expo-sqlite/build/ExpoSQLite',
@@ -60,8 +60,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // No request leaves a test.
 axios.defaults.adapter = async (config) => {
-  const response: any = device.serverRefusal && { status: 401, data: { code: device.serverRefusal } };
-  throw new AxiosError('No reply', 'ERR_NETWORK', config, null, response);
+  throw new AxiosError('No reply', 'ERR_NETWORK', config);
 };
 
 configure({ asyncUtilTimeout: 20_000 });
