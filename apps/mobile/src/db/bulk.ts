@@ -35,7 +35,10 @@ export async function putRows<Table extends SQLiteTable, Source>(
     const next = Math.min(start + ROWS_A_STATEMENT, sources.length);
     [json] = await Promise.all([
       next < sources.length ? afterYielding(() => encodeFrom(next)) : '',
-      tx.run(sql`insert or replace into ${table} (${names}) select ${cells} from json_each(${json})`),
+      // Unless the rows are materialized, SQLite writes each one out as text again for every cell.
+      tx.run(sql`
+        with sent as materialized (select value from json_each(${json}))
+        insert or replace into ${table} (${names}) select ${cells} from sent`),
     ]);
     onStored?.(next);
   }

@@ -13,6 +13,8 @@ export type Transaction = Reader & Pick<SqliteRemoteDatabase, 'insert' | 'update
  */
 export type Topic = 'projects' | 'approvedPhotos' | 'sessions' | 'entries';
 
+type Listener = (changed: readonly Topic[]) => void;
+
 export interface Database extends Reader {
   /**
    * Runs `work` alone and all or nothing, then announces `topics`.
@@ -20,7 +22,7 @@ export interface Database extends Reader {
    */
   write<Result>(topics: readonly Topic[], work: (tx: Transaction) => Promise<Result>): Promise<Result>;
   /** Gives the function that stops listening. */
-  onChange(topics: readonly Topic[], listener: () => void): () => void;
+  onChange(topics: readonly Topic[], listener: Listener): () => void;
   close(): Promise<void>;
 }
 
@@ -54,18 +56,18 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   const withinWrite = pLimit(1);
   const direct = drizzleOver((text, params) => withinWrite(() => connection.query(text, params)));
   const queued = drizzleOver((text, params) => inTurn(() => connection.query(text, params)));
-  const listeners = new Set<{ topics: readonly Topic[]; listener: () => void }>();
+  const listeners = new Set<{ topics: readonly Topic[]; listener: Listener }>();
 
   return Object.assign(queued, {
     async write<Result>(topics: readonly Topic[], work: (tx: Transaction) => Promise<Result>) {
       const drained = () => withinWrite(() => undefined);
       const result = await inTurn(() => allOrNothing(connection, () => work(direct).finally(drained)));
       for (const watcher of [...listeners]) {
-        if (watcher.topics.some((topic) => topics.includes(topic))) watcher.listener();
+        if (watcher.topics.some((topic) => topics.includes(topic))) watcher.listener(topics);
       }
       return result;
     },
-    onChange(topics: readonly Topic[], listener: () => void) {
+    onChange(topics: readonly Topic[], listener: Listener) {
       const watcher = { topics, listener };
       listeners.add(watcher);
       return () => void listeners.delete(watcher);

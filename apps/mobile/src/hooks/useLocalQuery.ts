@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import type { Database, Topic } from '@/db/database';
 import { useAccount } from '@/store/accountStore';
 
@@ -20,16 +21,18 @@ export function useLocalQuery<Args extends unknown[], Data>(
   ...args: Args
 ): Answer<Data> {
   const { db } = useAccount();
+  const screen = use(NavigationContext);
   const key = JSON.stringify(args);
   const [answer, setAnswer] = useState<Answer<Data> & { key: string }>();
   const readNow = useEffectEvent(() => read(db, ...args));
-  const watch = useEffectEvent((listener: () => void) => db.onChange(topics, listener));
+  const watch = useEffectEvent((listener: Parameters<Database['onChange']>[1]) =>
+    db.onChange(topics, listener),
+  );
 
   useEffect(() => {
-    let [active, reading, stale] = [true, false, false];
+    let [active, reading, stale] = [true, false, true];
     // Changes that arrive during a read cost one more read, however many they are.
-    async function reload() {
-      stale = true;
+    async function catchUp() {
       if (reading) return;
       reading = true;
       while (stale && active) {
@@ -42,13 +45,20 @@ export function useLocalQuery<Args extends unknown[], Data>(
       }
       reading = false;
     }
-    const stop = watch(() => void reload());
-    void reload();
+    const stop = watch((changed) => {
+      stale = true;
+      // Opening a draft must not wait for the covered screens to read and draw it, so they do on their return.
+      const mayWait = screen?.isFocused() === false && changed.every((topic) => topic === 'sessions');
+      if (!mayWait) void catchUp();
+    });
+    const stopAtReturn = screen?.addListener('focus', () => void catchUp());
+    void catchUp();
     return () => {
       active = false;
       stop();
+      stopAtReturn?.();
     };
-  }, [db, key]);
+  }, [db, key, screen]);
 
   return answer?.key === key ? answer : WAITING;
 }

@@ -43,6 +43,9 @@ export const typeScale = {
 export const softShadow = { boxShadow: '0 6px 20px rgba(20, 20, 31, 0.07)' } satisfies ViewStyle;
 export const pressedLook = { opacity: 0.7 } satisfies ViewStyle;
 
+/** How far past the screen a list draws. It is FlashList's own on phones, and half its own in a browser. */
+export const DRAW_DISTANCE = 250;
+
 /** The margins of whatever scrolls on a screen. */
 export const listPadding = {
   paddingHorizontal: spacing.lg,

@@ -13,7 +13,8 @@ interface Props {
   onReview: () => void;
 }
 
-export function CaptureFooter({ contents, currency, onReview }: Props) {
+/** Apart from the footer, so that a keystroke does not draw the button again. */
+function RunningTotals({ contents, currency }: Omit<Props, 'onReview'>) {
   const t = useText();
   const format = useFormat();
   const { changedCount, executedAmount } = draftTotals(
@@ -21,13 +22,20 @@ export function CaptureFooter({ contents, currency, onReview }: Props) {
     useDraftStore((draft) => draft.inputs),
   );
   return (
+    <View style={styles.totals} accessible>
+      <AppText variant="section">{format.money(executedAmount, currency)}</AppText>
+      <AppText variant="caption" tone="muted">
+        {t('capture.changedCount', { count: changedCount })}
+      </AppText>
+    </View>
+  );
+}
+
+export function CaptureFooter({ onReview, ...totals }: Props) {
+  const t = useText();
+  return (
     <View style={styles.footer}>
-      <View style={styles.totals} accessible>
-        <AppText variant="section">{format.money(executedAmount, currency)}</AppText>
-        <AppText variant="caption" tone="muted">
-          {t('capture.changedCount', { count: changedCount })}
-        </AppText>
-      </View>
+      <RunningTotals {...totals} />
       <PillButton label={t('capture.review')} onPress={onReview} style={styles.review} />
     </View>
   );

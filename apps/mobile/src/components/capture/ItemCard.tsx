@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { overlapsPending, remainingValue } from '@progress/domain';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EntryPhotos } from '@/components/camera/EntryPhotos';
 import { AppText } from '@/components/shared/AppText';
@@ -51,7 +51,10 @@ export const ItemCard = memo(function ItemCard({
 
   const { text, note, typed, outdated } = fieldsOf(item, entry, input);
   const change = typed.kind === 'change' ? typed : null;
-  const onChange = (next: string) => enterInput(sessionId, item, { text: next });
+  const onChange = useCallback(
+    (next: string) => enterInput(sessionId, item, { text: next }),
+    [sessionId, item],
+  );
   const field = { item, text, typed, locked, onChange };
   const takesInput = remainingValue(item) > 0 || Boolean(entry ?? input);
 

@@ -9,7 +9,7 @@ import { useText } from '@/i18n/useText';
 import type { LocalItem } from '@/repositories/budgetRepository';
 import { readLastApprovedPhotos, type CaptureSheet } from '@/repositories/captureRepository';
 import { useDraftStore } from '@/store/draftStore';
-import { listPadding, spacing } from '@/theme/tokens';
+import { DRAW_DISTANCE, listPadding, spacing } from '@/theme/tokens';
 import { ChapterRow } from './ChapterRow';
 import { draftTotals, type DraftContents } from './draftFields';
 import { ItemCard } from './ItemCard';
@@ -86,6 +86,7 @@ export const ItemList = memo(function ItemList({ sheet, contents, query, onQuery
       <FlashList
         ref={list}
         data={rows}
+        drawDistance={DRAW_DISTANCE}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         renderItem={({ item: row }) =>

@@ -1,5 +1,5 @@
 import { mayBeUnfinished, remainingValue, type TypedValue } from '@progress/domain';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { PillButton } from '@/components/shared/PillButton';
@@ -60,20 +60,31 @@ export function ValueField({ item, text, typed, locked, onChange }: ValueProps) 
           <AppText tone="muted" numberOfLines={1} style={styles.unit}>
             {byUnits ? item.unit : '%'}
           </AppText>
-          <PillButton
-            compact
-            kind="secondary"
-            label={byUnits ? t('capture.allUnits') : format.percent(1)}
-            accessibilityLabel={t('capture.fill')}
-            disabled={locked}
-            onPress={() => onChange(String(highest).replace('.', format.decimalMark))}
-            style={styles.fill}
-          />
+          <FillButton byUnits={byUnits} highest={highest} locked={locked} onChange={onChange} />
         </>
       }
     />
   );
 }
+
+type FillProps = Pick<ValueProps, 'locked' | 'onChange'> & { byUnits: boolean; highest: number };
+
+/** Paper's button is the costliest part of a card, so a keystroke leaves it alone. */
+const FillButton = memo(function FillButton({ byUnits, highest, locked, onChange }: FillProps) {
+  const t = useText();
+  const format = useFormat();
+  return (
+    <PillButton
+      compact
+      kind="secondary"
+      label={byUnits ? t('capture.allUnits') : format.percent(1)}
+      accessibilityLabel={t('capture.fill')}
+      disabled={locked}
+      onPress={() => onChange(String(highest).replace('.', format.decimalMark))}
+      style={styles.fill}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   figure: { paddingVertical: 0, fontSize: 20, fontWeight: '700', fontVariant: ['tabular-nums'] },

@@ -1,6 +1,6 @@
 import { foldText, propertyKind, searchMatcher } from '@progress/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { EmptyCard } from '@/components/shared/EmptyCard';
@@ -11,7 +11,7 @@ import type { LocalProject, LocalProperty } from '@/db/schema';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useText } from '@/i18n/useText';
 import { hasGeneralWorks, listProperties } from '@/repositories/budgetRepository';
-import { listPadding, spacing } from '@/theme/tokens';
+import { DRAW_DISTANCE, listPadding, spacing } from '@/theme/tokens';
 import { blockName } from './BlockSheet';
 import { PropertyCard } from './PropertyCard';
 import { PropertyCell } from './PropertyCell';
@@ -51,6 +51,10 @@ export function PropertyBrowser(props: Props) {
     setFilters({ ...NO_FILTERS, ...preset });
   }
   const { rows, columns, nowMs, chooseGrid, ...view } = usePropertyRows(properties, filters, kind === 'lot');
+  // One function for good, so that a cell is drawn again only when its own property changes.
+  const newestChoice = useRef(onChoose);
+  useLayoutEffect(() => void (newestChoice.current = onChoose));
+  const choose = useCallback((propertyId: string) => newestChoice.current(propertyId), []);
   if (!all || hasGeneral === undefined) return <Unread failed={failed} />;
 
   const isSifted = filters.state !== 'all' || filters.block !== null;
@@ -62,7 +66,7 @@ export function PropertyBrowser(props: Props) {
   const choiceOf = (property: LocalProperty) => ({
     property,
     nowMs,
-    onChoose,
+    onChoose: choose,
     hasDraft: draftPropertyIds.includes(property.id),
     selected: selectedIds?.includes(property.id),
   });
@@ -96,6 +100,7 @@ export function PropertyBrowser(props: Props) {
   return (
     <FlashList
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}

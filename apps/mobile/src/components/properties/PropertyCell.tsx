@@ -1,4 +1,5 @@
 import { displayPercent } from '@progress/domain';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
@@ -6,7 +7,7 @@ import { colors, pressedLook, radii, spacing, tones } from '@/theme/tokens';
 import { usePropertyFacts, type PropertyChoice } from './usePropertyFacts';
 
 /** A lot in the grid. It fills with its progress, and says the same in figures and with an icon. */
-export function PropertyCell(choice: PropertyChoice) {
+export const PropertyCell = memo(function PropertyCell(choice: PropertyChoice) {
   const { property, selected, hasDraft } = choice;
   const { tone, icon, state, progress, percent, pressable } = usePropertyFacts(choice);
   const color = selected ? colors.onInk : tones[tone].text;
@@ -39,7 +40,7 @@ export function PropertyCell(choice: PropertyChoice) {
       </View>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: {

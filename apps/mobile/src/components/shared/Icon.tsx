@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import { memo } from 'react';
 import { colors } from '@/theme/tokens';
 
 export type IconName = keyof typeof Feather.glyphMap;
@@ -9,9 +10,9 @@ interface Props {
   color?: string;
 }
 
-export function Icon({ name, size = 20, color = colors.ink }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, color = colors.ink }: Props) {
   return <Feather name={name} size={size} color={color} aria-hidden />;
-}
+});
 
 /** The form in which Paper's controls take an icon. */
 export function paperIcon(name: IconName) {

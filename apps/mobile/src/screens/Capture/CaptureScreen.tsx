@@ -22,7 +22,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
   const { sheet, contents, isGone, saveFailed, failed } = useOpenDraft(sessionId);
   if (!sheet || !contents || isGone) {
     return (
-      <StepFrame step={3} title={sheet?.project.name ?? t('common.loading')}>
+      <StepFrame step={3} scroll={isGone} title={sheet?.project.name ?? t('common.loading')}>
         {isGone ? <DraftGoneCard /> : <Unread failed={failed} />}
       </StepFrame>
     );
