@@ -9,7 +9,7 @@ type Paths<Node> = {
   [Key in keyof Node & string]: Node[Key] extends Message ? Key : `${Key}.${Paths<Node[Key]>}`;
 }[keyof Node & string];
 
-export type TextKey = Paths<{ [Area in keyof typeof catalogue]: (typeof catalogue)[Area]['en'] }>;
+type TextKey = Paths<{ [Area in keyof typeof catalogue]: (typeof catalogue)[Area]['en'] }>;
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
 const textsIn = (language: Language) =>

@@ -1,5 +1,5 @@
 import { useLanguageStore } from './languageStore';
 
-export type { TextKey, Translate } from './translate';
+export type { Translate } from './translate';
 
 export const useText = () => useLanguageStore((state) => state.t);

@@ -6,7 +6,6 @@ import {
   approvedValues,
   budgetLines,
   chapterTotals,
-  houseModels,
   projects,
   properties,
   propertyKeyOf,
@@ -50,10 +49,6 @@ export function listProperties(db: Reader, projectId: string): Promise<LocalProp
 export async function readProperty(db: Reader, projectId: string, id: string): Promise<LocalProperty | null> {
   const match = and(eq(properties.projectId, projectId), eq(properties.id, id));
   return (await db.select().from(properties).where(match).get()) ?? null;
-}
-
-export function listHouseModels(db: Reader, projectId: string) {
-  return db.select().from(houseModels).where(eq(houseModels.projectId, projectId)).orderBy(houseModels.name);
 }
 
 /** The whole project's totals for each full chapter path, in budget order. */

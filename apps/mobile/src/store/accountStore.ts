@@ -9,7 +9,7 @@ import { saveTokens } from '@/services/tokenKeeper';
 import { accountKeyOf, apiAddress, openAccount, type Account } from './openAccount';
 
 /** Why the sign-in screen is showing to someone who had signed in. */
-export type SignInReason = 'passwordNeeded' | 'newerDatabase' | 'storageUnavailable';
+type SignInReason = 'passwordNeeded' | 'newerDatabase' | 'storageUnavailable';
 
 interface AccountState {
   status: 'starting' | 'signedOut' | 'signedIn';

@@ -9,7 +9,7 @@ import { awaitPhotoFix, photoFixNow } from '@/services/position/photoFix';
 import { activeAccount } from './accountStore';
 import { holdSiteWatch } from './siteStore';
 
-export type PhotoRefusal =
+type PhotoRefusal =
   'outside' | 'takenElsewhere' | 'mocked' | 'holdExpired' | 'tooMany' | 'unreadable' | 'storage';
 
 export interface PhotoTarget {

@@ -12,12 +12,12 @@ export interface PassedFix extends LatLng {
 
 export type JudgedFix = Reading & PositionJudgement;
 
-export type PositionAccess = 'granted' | 'denied' | 'approximate' | 'off';
+type PositionAccess = 'granted' | 'denied' | 'approximate' | 'off';
 
 /** What stops the check whatever the position. */
 export type Obstacle = Exclude<PositionAccess, 'granted'> | 'rooted';
 
-export type LockReason = Obstacle | 'outside' | 'mocked' | 'noFix';
+type LockReason = Obstacle | 'outside' | 'mocked' | 'noFix';
 
 export interface SiteStatus {
   /** False until the system has answered about permission. */

@@ -1,7 +1,7 @@
 import type { ErrorCode, ErrorDetails } from '@progress/api';
 
 /** What can go wrong besides the server's own refusals. */
-export type PhoneProblemCode =
+type PhoneProblemCode =
   | 'offline'
   | 'unreachable'
   | 'timeout'

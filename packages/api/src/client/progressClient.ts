@@ -17,7 +17,7 @@ export interface Transfer {
 }
 
 /** Where a phone's copy of a project stands. */
-export interface BundleVersion {
+interface BundleVersion {
   cursor: string;
   etag: string | null;
 }

@@ -6,7 +6,7 @@ import { calendarDate, flagParam, id, instant, language, pageQuery, uuid } from 
  * `reallocation`: a reversal changed what another approved entry contributes.
  * `adjustment`: a budget edit changed what an approved entry is worth.
  */
-export const LEDGER_KINDS = ['approval', 'reversal', 'reallocation', 'adjustment'] as const;
+const LEDGER_KINDS = ['approval', 'reversal', 'reallocation', 'adjustment'] as const;
 export type LedgerKind = (typeof LEDGER_KINDS)[number];
 
 /** Dates are inclusive, in the project's time zone. `userId` is the capturer. */

@@ -104,7 +104,7 @@ const flags = z.array(z.enum(REVIEW_FLAGS));
 const storedPhoto = photoReceipt.extend({ id: uuid, takenAt: instant, source, ...shownFix, flags });
 export type StoredPhoto = z.infer<typeof storedPhoto>;
 
-export const storedEntry = z.object({
+const storedEntry = z.object({
   id: uuid,
   budgetItemId: id,
   code: z.string(),

@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
 import { SiteTracker } from '@/services/position/siteTracker';
 
-export const FENCE = { siteLat: 19.4326, siteLng: -99.1332, geofenceRadiusM: 150, siteShape: null };
+const FENCE = { siteLat: 19.4326, siteLng: -99.1332, geofenceRadiusM: 150, siteShape: null };
 const METRES_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
 
 export const northOfSite = (metres) => ({
@@ -10,7 +10,7 @@ export const northOfSite = (metres) => ({
 });
 
 /** A position provider that says nothing until told to, and whose one-off requests hang. */
-export function standInPosition() {
+function standInPosition() {
   const watchers = new Set<any>();
   const reading = (metres, more = {}) => ({
     ...northOfSite(metres),

@@ -13,7 +13,7 @@ import { startServer } from '../../../../server/test/support/testServer';
 import { memoryPhotoFiles } from '../support/memoryPhotoFiles';
 import { openTestDatabase } from '../support/nodeSqlite';
 
-export { approve, jpeg, reject, reverse, send } from '../../../../server/test/support/scenario';
+export { approve, reject, reverse, send } from '../../../../server/test/support/scenario';
 export const [SLAB, PAINT, DOOR] = ['Concrete slab', 'Interior painting', 'Front door'];
 export const isRecord = ({ method, url }) => method === 'PUT' && !url.includes('/photos/');
 export const isUpload = ({ method, url }) => method === 'PUT' && url.includes('/photos/');
