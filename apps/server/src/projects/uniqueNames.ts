@@ -3,7 +3,7 @@ import { ApiError } from '@progress/api';
 /** How many offending rows an error names. */
 export const NAMED_IN_ERROR = 50;
 
-const comparable = (name: string): string => name.normalize().toLowerCase();
+export const comparable = (name: string): string => name.normalize().toLowerCase();
 
 /** Refuses new codes or names that repeat one in use, or each other, in any letter case. */
 export function refuseDuplicates(inUse: readonly string[], added: readonly string[]): void {

@@ -4,6 +4,7 @@ import { inChunks } from '../database/bulk';
 import type { Database, SessionRow } from '../database/tables';
 import { toIso, toIsoOrNull } from '../database/values';
 import { remotePathOf } from '../photos/upload';
+import { groupBy } from '../projects/ordering';
 import { loadItems, unlessRemoved, type PricedItem } from './itemTerms';
 
 export const raisedFlags = (signs: Partial<Record<ReviewFlag, unknown>>): ReviewFlag[] =>
@@ -131,12 +132,6 @@ function toEntry(
   };
 }
 
-function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
-}
-
 /** Each session's entries, with their figures, photos and flags; those of one item alone, if one is given. */
 export async function entriesOf(
   db: Database,
@@ -150,20 +145,15 @@ export async function entriesOf(
     db,
     rows.map((row) => row.itemId),
   );
-  const photos = new Map<string, StoredPhoto[]>();
-  for (const photo of await inChunks(sessionIds, (chunk) => selectPhotos(db, chunk))) {
-    if (photo.entryId !== null) append(photos, photo.entryId, toPhoto(photo));
-  }
+  const photos = groupBy(
+    await inChunks(sessionIds, (chunk) => selectPhotos(db, chunk)),
+    (photo) => photo.entryId,
+  );
 
-  const entries = new Map<string, StoredEntry[]>();
-  for (const row of rows) {
+  const view = (row: LoadedEntry) => {
     const item = items.get(row.itemId);
     if (!item) throw new Error(`The item of entry ${row.id} is missing`);
-    append(
-      entries,
-      row.sessionId,
-      toEntry(row, item, propertyOf.get(row.sessionId) ?? null, photos.get(row.id) ?? []),
-    );
-  }
-  return entries;
+    return toEntry(row, item, propertyOf.get(row.sessionId) ?? null, photos.get(row.id)?.map(toPhoto) ?? []);
+  };
+  return new Map([...groupBy(rows, (row) => row.sessionId)].map(([id, entries]) => [id, entries.map(view)]));
 }

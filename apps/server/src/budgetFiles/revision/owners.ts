@@ -4,6 +4,7 @@ import type { Database, LineRow, PropertyRow } from '../../database/tables';
 import type { ProjectWrite } from '../../projects/projectLock';
 import { addProperties } from '../../projects/properties';
 import { liveProperties } from '../../projects/propertyRows';
+import { comparable } from '../../projects/uniqueNames';
 
 /** Whose a line is: a property's, a house model's or the project's own. */
 export interface Owner {
@@ -18,7 +19,6 @@ export interface Owner {
   amount: number;
 }
 
-const comparable = (name: string) => name.normalize().toLowerCase();
 const OWN = { propertyId: null, modelId: null, items: 1, amount: 0 };
 const propertyKey = (code: string) => `property ${comparable(code)}`;
 const modelKey = (name: string) => `model ${comparable(name)}`;
