@@ -42,20 +42,24 @@ async function append(file: FileHandle, batch: Buffer[], bytes: number): Promise
 async function writeChecked(file: FileHandle, body: Readable): Promise<string> {
   const [hash, jpeg] = [createHash('sha256'), new JpegInspector()];
   let [batch, batchBytes] = [[] as Buffer[], 0];
+  const flush = async () => {
+    const written = append(file, batch, batchBytes);
+    // The disk's thread writes while this one hashes.
+    for (const chunk of batch) hash.update(chunk);
+    await written;
+    [batch, batchBytes] = [[], 0];
+  };
   // A refused body is left unread rather than destroyed, so that the refusal can still be sent.
   for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
     jpeg.push(chunk);
     if (jpeg.isBroken) break;
     if (jpeg.pixels > LIMITS.photoPixels) throw new ApiError('too_large', { limit: LIMITS.photoPixels });
-    hash.update(chunk);
     batch.push(chunk);
     batchBytes += chunk.length;
-    if (batchBytes < WRITE_BATCH_BYTES) continue;
-    await append(file, batch, batchBytes);
-    [batch, batchBytes] = [[], 0];
+    if (batchBytes >= WRITE_BATCH_BYTES) await flush();
   }
   if (!jpeg.isWhole) throw new ApiError('invalid_photo');
-  await append(file, batch, batchBytes);
+  await flush();
   return hash.digest('hex');
 }
 

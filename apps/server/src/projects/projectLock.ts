@@ -2,6 +2,7 @@ import { ApiError } from '@progress/api';
 import { LRUCache } from 'lru-cache';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Services } from '../services';
+import { isPostgres } from '../database/engine';
 import { prepared } from '../database/prepared';
 import type { Database, ProjectRow } from '../database/tables';
 
@@ -13,7 +14,7 @@ export interface ProjectWrite {
   at: number;
 }
 
-// One write holds a project's lock and one stands ready. More would only keep connections from other requests.
+// On PostgreSQL one write holds a project's lock and one stands ready. More would only use up connections.
 const turnsByProject = new LRUCache<string, LimitFunction>({ max: 1_000, memoMethod: () => pLimit(2) });
 
 const raiseVersion = prepared((db, { projectId, at }: { projectId: string; at: number }) =>
@@ -38,7 +39,8 @@ export function writeProject<Result>(
     if (!project) throw new ApiError('not_found');
     return work({ trx, project, at: project.updatedAt });
   };
-  return turnsByProject.memo(projectId)(() => db.transaction().execute(whileLocked));
+  const write = () => db.transaction().execute(whileLocked);
+  return isPostgres(db) ? turnsByProject.memo(projectId)(write) : write();
 }
 
 /** Several reads that see one state of the database. */

@@ -27,6 +27,32 @@ test('writes that arrive together are all stored', async () => {
   expect(await stored.execute()).toEqual(rows);
 });
 
+test('a transaction that fails among others is undone alone, and none is seen before it ends', async () => {
+  const { db } = server;
+  const seen = (file) =>
+    db.selectFrom('strayFile').select('file').where('file', 'like', file).orderBy('file').execute();
+  const write = (name, fails) =>
+    db.transaction().execute(async (trx) => {
+      await addStray(trx, { file: `t-${name}1`, strayedAt: 0 });
+      expect(await seen(`t-${name}%`)).toEqual([]);
+      if (fails) throw new Error(`${name} was refused`);
+      await addStray(trx, { file: `t-${name}2`, strayedAt: 0 });
+    });
+  const outcomes = await Promise.allSettled([
+    write('a', true),
+    write('b', false),
+    write('c', true),
+    write('d', false),
+  ]);
+  expect(outcomes.map((outcome) => outcome.reason?.message)).toEqual([
+    'a was refused',
+    undefined,
+    'c was refused',
+    undefined,
+  ]);
+  expect((await seen('t-%')).map(({ file }) => file)).toEqual(['t-b1', 't-b2', 't-d1', 't-d2']);
+});
+
 test("a row's key stays a column's name, since a backup file supplies them", async () => {
   const row = { 'file","strayedAt': 'd' };
   await expect(insertRows(server.db, 'strayFile', [row as never])).rejects.toThrow('file","strayedAt');

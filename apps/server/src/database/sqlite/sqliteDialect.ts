@@ -9,23 +9,16 @@ import {
   type QueryResult,
   type TransactionSettings,
 } from 'kysely';
-import { SqliteFile, type Lease } from './SqliteFile';
+import { SqliteFile, type OpenTransaction } from './SqliteFile';
 
 /** Holds a real connection only for a statement, or from the start of a transaction to its end. */
 class Connection implements DatabaseConnection {
-  #transaction: Lease | undefined;
+  #transaction: OpenTransaction | undefined;
 
   constructor(private readonly file: SqliteFile) {}
 
   async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    if (this.#transaction) return this.#transaction.handle.run(query);
-    const { handle, release } = this.file.leaseReader();
-    try {
-      if (handle.onlyReads(query.sql)) return handle.run(query);
-    } finally {
-      release();
-    }
-    return this.file.write((writer) => writer.run(query));
+    return (this.#transaction?.handle ?? this.file).run(query);
   }
 
   streamQuery(): never {
@@ -34,21 +27,13 @@ class Connection implements DatabaseConnection {
 
   /** Only a read-only snapshot asks for an isolation level, so it takes no write lock. */
   async begin({ isolationLevel }: TransactionSettings): Promise<void> {
-    this.#transaction = isolationLevel ? this.file.leaseReader() : await this.file.beginWrite();
-    if (isolationLevel) this.#transaction.handle.run({ sql: 'begin' });
+    this.#transaction = isolationLevel ? this.file.beginSnapshot() : await this.file.beginWrite();
   }
 
-  end(sql: 'commit' | 'rollback'): Promise<void> {
-    const handle = this.#transaction?.handle;
-    // After some failures, such as a full disk, SQLite has already rolled back.
-    if (sql === 'commit' || handle?.database.inTransaction) handle?.run({ sql });
-    return this.release();
-  }
-
-  release(): Promise<void> {
-    this.#transaction?.release();
+  async end(how: 'commit' | 'rollBack'): Promise<void> {
+    const transaction = this.#transaction;
     this.#transaction = undefined;
-    return Promise.resolve();
+    await transaction?.[how]();
   }
 }
 
@@ -66,8 +51,8 @@ export async function sqliteDialect(path: string): Promise<Dialect> {
     acquireConnection: () => Promise.resolve(new Connection(file)),
     beginTransaction: (connection: Connection, settings) => connection.begin(settings),
     commitTransaction: (connection: Connection) => connection.end('commit'),
-    rollbackTransaction: (connection: Connection) => connection.end('rollback'),
-    releaseConnection: (connection: Connection) => connection.release(),
+    rollbackTransaction: (connection: Connection) => connection.end('rollBack'),
+    releaseConnection: (connection: Connection) => connection.end('rollBack'),
     destroy: () => file.close(),
   };
   return {
