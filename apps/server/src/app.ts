@@ -33,7 +33,7 @@ export async function createApp(services: Services, settings: AppSettings = {}):
   });
   app.setErrorHandler(replyWithError);
   logRequests(app);
-  await addSecurityHeaders(app);
+  addSecurityHeaders(app);
   await limitRate(app, rateLimit);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(

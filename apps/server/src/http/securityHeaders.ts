@@ -1,10 +1,11 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 
-export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+// Fastify's own plugin for Helmet reads these settings again at every request.
+export function addSecurityHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       // Helmet's own list would upgrade requests to HTTPS, which breaks a server on plain HTTP.
       useDefaults: false,
@@ -26,4 +27,5 @@ export async function addSecurityHeaders(app: FastifyInstance): Promise<void> {
     // Browsers heed this only over HTTPS. Other names under the operator's domain are not ours to bind.
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
