@@ -2,21 +2,9 @@ import { lineAmount } from '@progress/domain';
 import type { BudgetLine } from './schemas/budgets';
 import type { LineColumns } from './schemas/bundle';
 
-export function linesToColumns(lines: readonly Omit<BudgetLine, 'amount'>[]): LineColumns {
-  return {
-    id: lines.map((line) => line.id),
-    modelId: lines.map((line) => line.modelId),
-    propertyId: lines.map((line) => line.propertyId),
-    positionStep: lines.map((line, index) => line.position - (lines[index - 1]?.position ?? 0)),
-    code: lines.map((line) => line.code),
-    chapter: lines.map((line) => line.chapter),
-    description: lines.map((line) => line.description),
-    mode: lines.map((line) => line.mode),
-    unit: lines.map((line) => line.unit),
-    quantity: lines.map((line) => line.quantity),
-    unitPrice: lines.map((line) => line.unitPrice),
-  };
-}
+/** Mostly ones, which compress to nothing. */
+export const positionSteps = (positions: number[]): number[] =>
+  positions.map((position, index) => position - (positions[index - 1] ?? 0));
 
 /** Reads lines one at a time, which must be in order, for a budget too large to expand in one go. */
 export function lineReader(columns: LineColumns): (id: string, index: number) => BudgetLine {

@@ -1,10 +1,16 @@
-import { linesToColumns, type Bundle } from '@progress/api';
+import type { Bundle } from '@progress/api';
 import { may } from '@progress/domain';
 import type { Database } from '../database/tables';
 import type { ProjectScope } from '../http/handler';
 import { describeProject } from '../projects/projectView';
 import { toProperty } from '../projects/propertyView';
-import { changedLines, changedProgress, changedProperties, spanOf } from './bundleBudget';
+import {
+  changedLineColumns,
+  changedLineIds,
+  changedProgress,
+  changedProperties,
+  spanOf,
+} from './bundleBudget';
 import { latestPhotos, ownSessions, pendingValues, reversedSessionIds } from './bundleSessions';
 import { makeCursor, versionSince } from './cursor';
 
@@ -18,7 +24,7 @@ async function reachOf(db: Database, scope: ProjectScope) {
   return {
     propertyIds: idsOf(properties),
     modelIds: properties.map((property) => property.modelId),
-    lineIds: idsOf(await changedLines(db, everything)).sort(),
+    lineIds: (await changedLineIds(db, everything, { removed: 0 })).sort(),
   };
 }
 
@@ -41,7 +47,9 @@ export async function buildBundle(
   const span = spanOf(scope, versionSince(givenCursor, cursor));
 
   const properties = await changedProperties(db, span);
-  const lines = await changedLines(db, span);
+  const lines = await changedLineColumns(db, span);
+  const removedLineIds = span.since > 0 ? await changedLineIds(db, span, { removed: 1 }) : [];
+  const budgetChanged = lines.id.length + removedLineIds.length > 0;
   const models = await db
     .selectFrom('model')
     .select(['id', 'name'])
@@ -53,14 +61,14 @@ export async function buildBundle(
     project: await describeProject(db, scope),
     models: models.filter((model) => reach?.modelIds.includes(model.id) ?? true),
     properties: properties.filter((property) => !property.removed).map(toProperty),
-    lines: linesToColumns(lines.filter((line) => !line.removed)),
+    lines,
     progress: await changedProgress(db, span),
-    pending: may(access, 'seePending') ? await pendingValues(db, span, lines.length > 0) : [],
+    pending: may(access, 'seePending') ? await pendingValues(db, span, budgetChanged) : [],
     sessions: may(access, 'capture') ? await ownSessions(db, span, userId) : [],
     photos: await latestPhotos(db, span),
     removed: {
       propertyIds: idsOf(properties.filter((property) => property.removed)),
-      lineIds: idsOf(lines.filter((line) => line.removed)),
+      lineIds: removedLineIds,
       photosOfSessionIds: await reversedSessionIds(db, span),
     },
   };

@@ -1,4 +1,5 @@
-import type { Bundle } from '@progress/api';
+import { positionSteps, type Bundle } from '@progress/api';
+import { readColumns } from '../database/readColumns';
 import type { Database } from '../database/tables';
 import type { ProjectScope } from '../http/handler';
 
@@ -20,24 +21,44 @@ export function changedProperties(db: Database, { projectId, propertyIds, since 
   return (propertyIds ? query.where('id', 'in', propertyIds) : query).orderBy('sortKey').execute();
 }
 
-export function changedLines(db: Database, { projectId, propertyIds, since }: Span) {
-  let query = db
-    .selectFrom('line')
-    .select(['id', 'modelId', 'propertyId', 'position', 'code', 'chapter', 'description', 'mode', 'unit'])
-    .select(['quantity', 'unitPrice', 'removed'])
-    .where('projectId', '=', projectId);
-  query = since > 0 ? query.where('version', '>', since) : query.where('removed', '=', 0).orderBy('position');
-  if (propertyIds) {
-    const theirModels = db
-      .selectFrom('property')
-      .select('modelId')
-      .where('id', 'in', propertyIds)
-      .where('removed', '=', 0);
-    query = query.where((eb) =>
-      eb.or([eb('propertyId', 'in', propertyIds), eb('modelId', 'in', theirModels)]),
-    );
-  }
-  return query.execute();
+const LINE_COLUMNS = [
+  'id',
+  'modelId',
+  'propertyId',
+  'position',
+  'code',
+  'chapter',
+  'description',
+  'mode',
+  'unit',
+  'quantity',
+  'unitPrice',
+] as const;
+
+function changedLines(
+  db: Database,
+  { projectId, propertyIds, since }: Span,
+  { removed }: { removed: 0 | 1 },
+) {
+  let query = db.selectFrom('line').where('projectId', '=', projectId).where('removed', '=', removed);
+  query = since > 0 ? query.where('version', '>', since) : query.orderBy('position');
+  if (!propertyIds) return query;
+  const theirModels = db
+    .selectFrom('property')
+    .select('modelId')
+    .where('id', 'in', propertyIds)
+    .where('removed', '=', 0);
+  return query.where((eb) => eb.or([eb('propertyId', 'in', propertyIds), eb('modelId', 'in', theirModels)]));
+}
+
+export async function changedLineColumns(db: Database, span: Span): Promise<Bundle['lines']> {
+  const lines = changedLines(db, span, { removed: 0 }).select(LINE_COLUMNS);
+  const { position, ...columns } = await readColumns(db, lines, LINE_COLUMNS);
+  return { ...columns, positionStep: positionSteps(position) };
+}
+
+export async function changedLineIds(db: Database, span: Span, which: { removed: 0 | 1 }): Promise<string[]> {
+  return (await readColumns(db, changedLines(db, span, which).select('id'), ['id'])).id;
 }
 
 export async function changedProgress(db: Database, { projectId, propertyIds, since }: Span) {

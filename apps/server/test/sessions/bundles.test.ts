@@ -1,3 +1,5 @@
+import { lineReader } from '@progress/api';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sharedOffice, units } from '../support/budgetFixtures';
 import { approve, northOfSite, reject, reverse, send } from '../support/scenario';
@@ -5,6 +7,20 @@ import { approve, northOfSite, reject, reverse, send } from '../support/scenario
 const office = sharedOffice();
 const bundleFor = (user, { params }, since?) => user.call('getBundle', { params, query: { since } });
 const HOUSING = { lots: ['A-12', 'A-13'], generalItems: [units(100, 50, { description: 'Paving' })] };
+
+it('a download carries every digit of each price and quantity, and every character of each text', async () => {
+  const digits = fc.tuple(fc.bigInt(0n, 10n ** 15n), fc.integer({ min: 2, max: 6 }));
+  const prices = fc
+    .sample(digits, { seed: 7, numRuns: 200 })
+    .map(([whole, places]) => Number(`${whole}e-${places}`));
+  const items = [
+    ...[...prices, 123_456_789_012.34567, 0.000001].map((price) => units(0.1, price)),
+    units(999_999_998.999999, 1, { description: '["a\\b"] \u2028 ñ 🏠', code: '007' }),
+  ];
+  const project = await office.open({ items });
+  const { lines } = await bundleFor(project.capturer, project);
+  expect(lines.id.map(lineReader(lines))).toMatchObject(items);
+});
 
 describe('a refresh', () => {
   it('answers 304 until something changes', async () => {
