@@ -25,6 +25,7 @@ export const ERRORS = {
   negative_line: [422, 'A budget line cannot be negative.'],
   budget_too_large: [422, 'The amount is past the limit.'],
   session_reviewed: [409, 'The session has already been reviewed.'],
+  later_send_stored: [409, 'A later send of the session is already stored.'],
   session_not_approved: [409, 'Only an approved session can be reversed.'],
   session_flagged: [409, 'The session has flags, so it needs a review of its own.'],
   stale_revision: [409, 'The session was sent again after you opened it.'],

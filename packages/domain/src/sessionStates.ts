@@ -34,3 +34,7 @@ export type ReviewFlag = (typeof REVIEW_FLAGS)[number];
 
 export const PHOTO_SOURCES = ['camera', 'gallery'] as const;
 export type PhotoSource = (typeof PHOTO_SOURCES)[number];
+
+/** A send that was held up on its way, and has arrived after a later one. A sender that keeps no count always overwrites. */
+export const isOvertakenSend = (attempt: number | undefined, storedAttempt = 0): boolean =>
+  attempt !== undefined && attempt < storedAttempt;

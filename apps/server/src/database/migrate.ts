@@ -1,10 +1,14 @@
 import { DEFAULT_MIGRATION_TABLE, Migrator, sql, type Migration } from 'kysely';
 import { OperatorError } from '../operatorError';
 import * as firstRelease from './migrations/001-first-release';
+import * as resendsAndReportIndexes from './migrations/002-resends-and-report-indexes';
 import type { Database } from './tables';
 
 /** Oldest first. A released migration is never edited. */
-export const MIGRATIONS: Record<string, Migration> = { '001-first-release': firstRelease };
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-first-release': firstRelease,
+  '002-resends-and-report-indexes': resendsAndReportIndexes,
+};
 
 export const isFromNewerRelease = (migrations: string[]): boolean =>
   migrations.some((name) => !Object.hasOwn(MIGRATIONS, name));

@@ -1,5 +1,11 @@
 import { ApiError, type SendReceipt, type SessionRecord } from '@progress/api';
-import { checkValue, clockLooksWrong, entryOutcome, reachesProperty } from '@progress/domain';
+import {
+  checkValue,
+  clockLooksWrong,
+  entryOutcome,
+  isOvertakenSend,
+  reachesProperty,
+} from '@progress/domain';
 import { insertRows, insertUnlessTaken } from '../database/bulk';
 import { prepared } from '../database/prepared';
 import type { EntryRow, SessionClaimRow, SessionRow } from '../database/tables';
@@ -94,6 +100,8 @@ async function storeRevision(write: ProjectWrite, identity: Identity, record: Se
       projectId: project.id,
       propertyId: record.propertyId,
       status: 'sent',
+      attempt: record.attempt ?? 0,
+      duplicatedFrom: record.duplicatedFrom ?? null,
       startedAt: Date.parse(record.startedAt),
       finishedAt: Date.parse(record.finishedAt),
       sentAt: at,
@@ -119,7 +127,7 @@ const storedUnder = prepared((db, { id, projectId, userId }: SessionClaimRow) =>
   db
     .selectFrom('sessionClaim as claim')
     .leftJoin('session', 'session.id', 'claim.id')
-    .select(['status', 'revision', 'contentHash'])
+    .select(['status', 'revision', 'contentHash', 'attempt'])
     .where((eb) => eb.and({ 'claim.id': id, 'claim.projectId': projectId, 'claim.userId': userId })),
 );
 
@@ -135,6 +143,7 @@ export function sendSession(call: Call<'sendSession'>, services: Services): Prom
     if (stored?.status && stored.revision) {
       if (stored.contentHash === hash) return { status: stored.status, revision: stored.revision };
       if (stored.status !== 'sent') throw new ApiError('session_reviewed');
+      if (isOvertakenSend(record.attempt, stored.attempt ?? 0)) throw new ApiError('later_send_stored');
     }
     if (write.project.archived) throw new ApiError('project_archived');
 

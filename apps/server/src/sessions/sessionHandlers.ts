@@ -36,8 +36,17 @@ export const sessionHandlers = {
         .execute();
       const sessions = await viewSessions(trx, { userId: user.id, scopes: [scope] }, rows, itemId);
       return sessions.flatMap(
-        ({ entries, startLat, startLng, startAccuracyM, distanceM, flags, mayReview, ...session }) =>
-          entries.map((entry) => ({ session, entry })),
+        ({
+          entries,
+          startLat,
+          startLng,
+          startAccuracyM,
+          distanceM,
+          duplicatedFrom,
+          flags,
+          mayReview,
+          ...session
+        }) => entries.map((entry) => ({ session, entry })),
       );
     }),
 } satisfies Partial<Handlers>;

@@ -26,7 +26,7 @@ function approvedPart(session: StoredSession): StoredSession {
   return {
     ...session,
     ...{ startLat: null, startLng: null, startAccuracyM: null, distanceM: null, flags: [] },
-    ...{ reviewNote: null, lowered: false, sentAmount: session.executedAmount },
+    ...{ reviewNote: null, duplicatedFrom: null, lowered: false, sentAmount: session.executedAmount },
     entryCount: entries.length,
     photoCount: sumOf(entries, (entry) => entry.photos.length),
     entries,
@@ -60,6 +60,7 @@ export async function viewSessions(
     const session = {
       ...toSummary(row),
       ...{ startLat, startLng, startAccuracyM, distanceM, flags: flagsOf(row, entries), entries },
+      duplicatedFrom: row.duplicatedFrom,
       mayReview: mayReviewSession(scope.access, userId, row, scope),
     };
     return [sight === 'full' ? session : approvedPart(session)];

@@ -117,6 +117,34 @@ describe.each(Object.keys(BACKENDS))('%s', (name) => {
     expect((await download()).sessions).toMatchObject([{ id: made.id, executedAmount: 30_000 }]);
   });
 
+  test('a send that arrives after a later one does not undo its edit', async () => {
+    const { office, client, send, session, slab } = await site();
+    const edited = await session([[slab, 3]]);
+    const delayed = structuredClone({ id: edited.id, record: edited.record, files: edited.files });
+    Object.assign(delayed.record, { attempt: 1 }).entries[0].value = 5;
+    edited.record.attempt = 2;
+    await send(edited);
+    await refused(send(delayed), 'later_send_stored');
+    expect(await client.getOwnSessions(office.id, [edited.id])).toMatchObject([
+      { revision: 1, entries: [{ value: 3 }] },
+    ]);
+    edited.record.attempt = 3;
+    expect(await send(edited)).toEqual({ status: 'sent', revision: 1 });
+  });
+
+  test('a session keeps the id of the one that it corrects', async () => {
+    const { office, client, send, session, slab } = await site();
+    const [first, correction] = [await session([[slab, 5]]), await session([[slab, 4]])];
+    await send(first);
+    await office.reject(first.id, 'Measure again');
+    correction.record.duplicatedFrom = first.id;
+    await send(correction);
+    const links = (await client.getOwnSessions(office.id, [first.id, correction.id])).map(
+      ({ id, duplicatedFrom }) => [id, duplicatedFrom],
+    );
+    expect(Object.fromEntries(links)).toEqual({ [first.id]: null, [correction.id]: first.id });
+  });
+
   test('refuses a malformed record, a value past its item, a far position and a removed item', async () => {
     const { office, send, download, session, slab, paint } = await site();
     await refused(send(await session([[slab, -1]])), 'invalid_request');

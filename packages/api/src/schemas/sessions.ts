@@ -45,6 +45,10 @@ export const sessionRecord = z.object({
   startMocked: z.boolean().optional(),
   /** The phone's clock at sending. It is evidence, and no part of the content. */
   deviceNow: instant.optional(),
+  /** Rises with each send of this session, so that one delayed on its way cannot undo a later edit. */
+  attempt: z.number().int().min(1).max(1_000_000_000).optional(),
+  /** The rejected session that this one corrects. */
+  duplicatedFrom: uuid.optional(),
   entries: z
     .array(sentEntry)
     .min(1)
@@ -142,6 +146,7 @@ export const storedSession = listedSession.extend({
   startLng: shownFix.lng,
   startAccuracyM: accuracyM,
   distanceM: z.number().nullable(),
+  duplicatedFrom: uuid.nullable(),
   entries: z.array(storedEntry),
 });
 export type StoredSession = z.infer<typeof storedSession>;

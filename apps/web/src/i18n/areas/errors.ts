@@ -5,11 +5,15 @@ export const errors = defineArea(
     unexpected: 'Something went wrong. Reload the page and try again.',
     namedLimit: '%{description} (limit: %{limit})',
     andMore: 'and %{count} more',
+    tooManyRows: 'There are too many rows for one file. Download a shorter period or one property at a time.',
+    pageNotLoaded: 'This page did not load',
+    pageNotLoadedHint: 'Check your connection, then reload it.',
     network: {
       unreachable: 'The server cannot be reached. Check your connection and try again.',
       timeout: 'The server took too long to answer. Try again.',
       cancelled: 'The request was cancelled.',
-      unexpected_reply: 'The answer did not come from this server. Check your connection and try again.',
+      unexpected_reply:
+        'The server did not answer. It may be restarting, or your network may be blocking it. Try again shortly.',
     },
     code: {
       invalid_request: 'The server did not accept some of the values. Check them and try again.',
@@ -37,6 +41,7 @@ export const errors = defineArea(
       budget_changed: 'The budget has changed since the preview. Check the preview again.',
       negative_line: 'A budget line cannot be negative.',
       budget_too_large: 'The amount is too large.',
+      later_send_stored: 'A later send of this session is already stored.',
       session_reviewed: 'This session has already been reviewed.',
       session_not_approved: 'Only an approved session can be reversed.',
       session_flagged: 'This session has flags. Open it to review it.',
@@ -54,7 +59,7 @@ export const errors = defineArea(
       file_too_complex: 'The file is too large or complex to read. Split it into smaller files.',
       too_large: 'That is too large to send. Split it into smaller parts.',
       unsupported_type: 'That kind of content is not supported.',
-      too_many_requests: 'Too many attempts. Wait a minute and try again.',
+      too_many_requests: 'Too many attempts. Wait a few minutes and try again.',
       internal: 'The server failed. Try again; if it goes on, tell whoever runs it.',
       database_unavailable: 'The server cannot reach its database. Try again shortly.',
       disk_full: "The server's disk is full. Tell whoever runs it.",
@@ -64,11 +69,16 @@ export const errors = defineArea(
     unexpected: 'Algo salió mal. Recarga la página e inténtalo de nuevo.',
     namedLimit: '%{description} (límite: %{limit})',
     andMore: 'y %{count} más',
+    tooManyRows:
+      'Son demasiadas filas para un archivo. Descarga un periodo más corto o una propiedad a la vez.',
+    pageNotLoaded: 'Esta página no se cargó',
+    pageNotLoadedHint: 'Revisa tu conexión y vuelve a cargarla.',
     network: {
       unreachable: 'No hay conexión con el servidor. Revisa tu red e inténtalo de nuevo.',
       timeout: 'El servidor tardó demasiado en responder. Inténtalo de nuevo.',
       cancelled: 'Se canceló la solicitud.',
-      unexpected_reply: 'La respuesta no vino de este servidor. Revisa tu red e inténtalo de nuevo.',
+      unexpected_reply:
+        'El servidor no respondió. Puede estar reiniciándose, o tu red puede estar bloqueándolo. Inténtalo en un momento.',
     },
     code: {
       invalid_request: 'El servidor no aceptó algunos valores. Revísalos e inténtalo de nuevo.',
@@ -96,6 +106,7 @@ export const errors = defineArea(
       budget_changed: 'El presupuesto cambió desde la vista previa. Revísala de nuevo.',
       negative_line: 'Una partida no puede ser negativa.',
       budget_too_large: 'El importe es demasiado grande.',
+      later_send_stored: 'Ya está guardado un envío posterior de esta sesión.',
       session_reviewed: 'Esta sesión ya fue revisada.',
       session_not_approved: 'Solo se puede revertir una sesión aprobada.',
       session_flagged: 'Esta sesión tiene alertas. Ábrela para revisarla.',
@@ -114,7 +125,7 @@ export const errors = defineArea(
       file_too_complex: 'El archivo es demasiado grande o complejo. Divídelo en archivos más pequeños.',
       too_large: 'Es demasiado grande para enviarlo. Divídelo en partes más pequeñas.',
       unsupported_type: 'Ese tipo de contenido no se admite.',
-      too_many_requests: 'Demasiados intentos. Espera un minuto e inténtalo de nuevo.',
+      too_many_requests: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
       internal: 'El servidor falló. Inténtalo de nuevo; si continúa, avisa a quien lo administra.',
       database_unavailable: 'El servidor no puede acceder a su base de datos. Inténtalo en un momento.',
       disk_full: 'El disco del servidor está lleno. Avisa a quien lo administra.',
