@@ -38,10 +38,17 @@ async function addSums(
 export async function executedDays(
   db: Database,
   { projectId, access }: ProjectScope,
+  { propertyId, userId }: Pick<Selection, 'propertyId' | 'userId'>,
 ): Promise<ExecutedDay[]> {
   const { epoch, timeZone, updatedAt } = await readProject(db, projectId);
-  const between = (start: number, end: number): Selection => ({ projectId, access, period: { start, end } });
-  const key = JSON.stringify([projectId, epoch, timeZone, access.propertyIds]);
+  const between = (start: number, end: number): Selection => ({
+    projectId,
+    access,
+    propertyId,
+    userId,
+    period: { start, end },
+  });
+  const key = JSON.stringify([projectId, epoch, timeZone, access.propertyIds, propertyId, userId]);
   const known = finalSums.get(key);
   const amounts: AmountsByDate = new Map(known?.amounts);
   let until = known?.until ?? 0;

@@ -2,8 +2,7 @@ import { GENERAL_WORKS } from '@progress/api';
 import { propertyKind } from '@progress/domain';
 import type { Database, ProjectRow } from '../database/tables';
 import { withinReach } from '../projects/propertyReach';
-import { ledgerToDate } from './reportRows';
-import type { Selection } from './selection';
+import { ledgerToDate, type Selection } from './selection';
 import { WORDING, type Wording } from './wording';
 
 /** What a downloaded file is about, and how it is worded. */

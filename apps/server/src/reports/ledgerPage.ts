@@ -23,10 +23,9 @@ export async function ledgerPage(
   const { access } = selection;
   let figures = selectedLedger(db, selection);
   if (cursor !== undefined) figures = figures.where(olderThan(cursor));
-  // Ids rise with time within a project, so both orders agree; each matches the index that serves it.
-  figures =
-    itemId === undefined ? figures.orderBy('ledger.at', 'desc') : figures.where('ledger.itemId', '=', itemId);
-  const rows = await withNames(db, figures.orderBy('ledger.id', 'desc').limit(PAGE_ROWS + 1))
+  if (itemId !== undefined) figures = figures.where('ledger.itemId', '=', itemId);
+  const newest = figures.orderBy('ledger.at', 'desc').orderBy('ledger.id', 'desc');
+  const rows = await withNames(db, newest.limit(PAGE_ROWS + 1))
     .select(['ledger.propertyId', 'ledger.capturerId', 'entry.status'])
     .orderBy('ledger.at', 'desc')
     .orderBy('ledger.id', 'desc')

@@ -31,7 +31,7 @@ export const reportHandlers = {
   listLedger: async ({ scope, user, query }, { db }) =>
     ledgerPage(db, (await select(db, scope, query)).selection, user.id, query),
 
-  listExecutedDays: ({ scope }, { db }) => executedDays(db, scope),
+  listExecutedDays: ({ scope, query }, { db }) => executedDays(db, scope, query),
 
   listTimeline: async ({ scope, query }, { db }) =>
     timelinePage(db, (await select(db, scope, query)).selection, query.cursor),

@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { itemsOf } from '../budgets/itemSource';
 import { inChunks } from '../database/bulk';
 import type { Database, LineRow } from '../database/tables';
-import { ALL_TIME } from './period';
-import { selectedLedger, type Selection } from './selection';
+import { ALL_TIME, type Period } from './period';
+import { wholeLedger, type Selection } from './selection';
 
 /** An item on one property, in one measure. All three may change once its approvals have been reversed. */
 interface Identity {
@@ -36,32 +36,29 @@ const NOTHING_POSTED: Posted = { previous: 0, period: 0, previousMicros: 0, peri
 const keyOf = ({ itemId, propertyId, mode, unit }: Identity): string =>
   `${itemId} ${propertyId} ${mode} ${mode === 'units' ? unit : ''}`;
 
-/** A report needs all that came before its period too. */
-export const ledgerToDate = (db: Database, selection: Selection) =>
-  selectedLedger(db, { ...selection, period: { ...ALL_TIME, end: selection.period.end } });
+/** The dates are in the sums and not in the filter, which leaves the index by item as the one to read. */
+function postedSums(db: Database, selection: Selection) {
+  const sum = (column: 'amount' | 'valueMicros', { start, end }: Period) =>
+    sql<number>`sum(case when ledger.at >= ${start} and ledger.at < ${end} then ledger.${sql.id(column)} else 0 end)`;
+  const [before, during] = [{ ...ALL_TIME, end: selection.period.start }, selection.period];
+  return wholeLedger(db, selection)
+    .select([sum('amount', before).as('previous'), sum('valueMicros', before).as('previousMicros')])
+    .select([sum('amount', during).as('period'), sum('valueMicros', during).as('periodMicros')]);
+}
 
-function postedSums(db: Database, selection: Selection): Promise<(Identity & Posted)[]> {
-  const sum = (column: 'amount' | 'valueMicros', side: '<' | '>=') =>
-    sql<number>`sum(case when ledger.at ${sql.raw(side)} ${selection.period.start}
-      then ledger.${sql.id(column)} else 0 end)`;
-  // An item's standing entries share one measure, so one of them is read for all. A reversed one may differ.
-  const reversed = selectedLedger(db, { ...selection, period: ALL_TIME })
-    .select('ledger.entryId')
-    .distinct()
-    .where('ledger.kind', '=', 'reversal');
-  const parts = ledgerToDate(db, selection)
-    .leftJoin(reversed.as('reversed'), 'reversed.entryId', 'ledger.entryId')
-    .select(({ fn }) => ['ledger.itemId', 'ledger.propertyId', fn.min('ledger.entryId').as('entryId')])
-    .select([sum('amount', '<').as('previous'), sum('valueMicros', '<').as('previousMicros')])
-    .select([sum('amount', '>=').as('period'), sum('valueMicros', '>=').as('periodMicros')])
-    .groupBy(['ledger.itemId', 'ledger.propertyId', 'reversed.entryId']);
-
-  const identity = ['part.itemId', 'part.propertyId', 'entry.mode', 'entry.unit'] as const;
-  return db
-    .selectFrom(parts.as('part'))
-    .innerJoin('entry', 'entry.id', 'part.entryId')
+/** Only a reversed entry can be of another measure or property than its item is now. */
+function reversedSums(db: Database, selection: Selection): Promise<(Identity & Posted)[]> {
+  const reversals = db
+    .selectFrom('ledger as reversal')
+    .where('reversal.projectId', '=', selection.projectId)
+    // Spelt out, so that both engines see that the index of reversals applies.
+    .where('reversal.kind', '=', sql.lit('reversal'));
+  const identity = ['ledger.itemId', 'ledger.propertyId', 'entry.mode', 'entry.unit'] as const;
+  return postedSums(db, selection)
+    .innerJoin('entry', 'entry.id', 'ledger.entryId')
     .select(identity)
-    .select(({ fn }) => POSTED.map((figure) => fn.sum<number>(`part.${figure}`).as(figure)))
+    .where('ledger.itemId', 'in', reversals.select('reversal.itemId'))
+    .where('ledger.entryId', 'in', reversals.select('reversal.entryId'))
     .groupBy(identity)
     .execute();
 }
@@ -81,15 +78,23 @@ async function formerRows(db: Database, sums: (Identity & Posted)[]): Promise<Re
 
 /** Every selected item with what the ledger holds of it, in no order. */
 export async function reportRows(db: Database, selection: Selection): Promise<ReportRow[]> {
-  const unclaimed = new Map((await postedSums(db, selection)).map((sum) => [keyOf(sum), sum]));
+  const sums = await postedSums(db, selection).select('ledger.itemId').groupBy('ledger.itemId').execute();
+  const postedByItem = new Map<string, Posted>(sums.map((sum) => [sum.itemId, sum]));
   const items = await itemsOf(db, selection, selection.propertyId)
     .select(['item.id as itemId', 'item.propertyId', 'line.mode', 'line.unit', ...LINE_COLUMNS])
     .execute();
-  const rows = items.map((item): ReportRow => {
-    const key = keyOf(item);
-    const posted = unclaimed.get(key) ?? NOTHING_POSTED;
-    unclaimed.delete(key);
-    return { item, posted };
-  });
-  return rows.concat(await formerRows(db, [...unclaimed.values()]));
+  const rows = items.map((item): ReportRow => ({
+    item,
+    posted: postedByItem.get(item.itemId) ?? NOTHING_POSTED,
+  }));
+
+  const reversed = await reversedSums(db, selection);
+  const reversedIds = new Set(reversed.map(({ itemId }) => itemId));
+  const current = new Set(items.filter(({ itemId }) => reversedIds.has(itemId)).map(keyOf));
+  const former = reversed.filter((sum) => !current.has(keyOf(sum)));
+  for (const sum of former) {
+    const posted = postedByItem.get(sum.itemId);
+    if (posted) for (const figure of POSTED) posted[figure] -= sum[figure];
+  }
+  return rows.concat(await formerRows(db, former));
 }

@@ -25,6 +25,13 @@ export function selectedLedger(db: Database, { projectId, access, period, proper
   return userId === undefined ? rows : rows.where('ledger.capturerId', '=', userId);
 }
 
+/** A report needs all that came before its period too. */
+export const ledgerToDate = (db: Database, selection: Selection) =>
+  selectedLedger(db, { ...selection, period: { ...ALL_TIME, end: selection.period.end } });
+
+export const wholeLedger = (db: Database, selection: Selection) =>
+  selectedLedger(db, { ...selection, period: ALL_TIME });
+
 /** The figures with their items' names, and the mode and unit that each item had when it was captured. */
 export const withNames = (db: Database, figures: ReturnType<typeof selectedLedger>) =>
   db

@@ -6,8 +6,7 @@ import { fenceOf } from '../projects/projectView';
 import type { Services } from '../services';
 import type { FileRequest } from './heading';
 import type { ReportRequest } from './reportFile';
-import { ledgerToDate } from './reportRows';
-import { countUpTo, selectedLedger } from './selection';
+import { countUpTo, selectedLedger, wholeLedger } from './selection';
 
 /** What the server's own thread gets through in some tens of milliseconds. More goes to a job. */
 const QUICK = { json: 2_000, xlsx: 400, ledgerRows: 4_000, trailRows: 200, stationSteps: 5_000 };
@@ -18,7 +17,7 @@ export async function makeReport({ db, storage }: Services, request: ReportReque
   const { selection, format } = request;
   const isQuick =
     (await countUpTo(db, itemsOf(db, selection, selection.propertyId), QUICK[format])) < QUICK[format] &&
-    (await countUpTo(db, ledgerToDate(db, selection), QUICK.ledgerRows)) < QUICK.ledgerRows;
+    (await countUpTo(db, wholeLedger(db, selection), QUICK.ledgerRows)) < QUICK.ledgerRows;
   return isQuick
     ? (await import('./reportFile')).reportFile(db, request)
     : runJob('report', { storage, request });

@@ -128,6 +128,33 @@ test('a closed month keeps the figures of items later removed, moved or measured
   ]);
 });
 
+test('an item approved again in another measure keeps the two apart, and one in the same measure adds up', async () => {
+  const site = await openInJanuary({ items: [units(10, 100), units(10, 200)] });
+  const [remeasured, kept] = site.items;
+  const session = await site.approved([
+    [remeasured, 4],
+    [kept, 4],
+  ]);
+  office.server.setClock('2026-02-10T12:00:00Z');
+  await reverse(office.admin, session);
+  const inPercent = await site.call('changeItem', {
+    params: { itemId: remeasured.id },
+    body: { mode: 'percent' },
+  });
+  await site.approved([
+    [inPercent, 50],
+    [kept, 1],
+  ]);
+
+  const { lines, totals } = await site.call('getReport', { query: FEBRUARY });
+  expect(lines.map((line) => [line.mode, line.previous, line.period, line.quantities.toDate])).toEqual([
+    ['percent', 0, 500, 50],
+    ['units', 400, -400, 0],
+    ['units', 800, -600, 1],
+  ]);
+  expect(totals.toDate).toBe((await site.call('getProject')).executedAmount);
+});
+
 test('a report can be of one property or one capturer, and of only what moved', async () => {
   const site = await openInJanuary({ lots: ['A-10', 'A-2'] });
   const [[tenth], [second]] = [
@@ -150,6 +177,9 @@ test('a report can be of one property or one capturer, and of only what moved', 
     ['A-10', 10_000],
   ]);
   expect(own.totals).toMatchObject({ contract: 700_000, period: 30_000 });
+  const executed = async (query) => (await site.call('listExecutedDays', { query })).at(-1).toDate;
+  const selections = [{}, { userId: mason.id }, { propertyId: tenth.propertyId }];
+  expect(await Promise.all(selections.map(executed))).toEqual([35_000, 30_000, 15_000]);
 });
 
 test('a period cannot end before it starts, and can reach as far as dates do', async () => {

@@ -20,6 +20,7 @@ export const reportRoutes = defineRoutes({
     path: '/projects/:projectId/executed',
     summary: 'Executed amount by day',
     access: see,
+    query: schema.executedQuery,
     reply: z.array(schema.executedDay),
   },
   getReport: {

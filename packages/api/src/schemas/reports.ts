@@ -17,6 +17,7 @@ const selection = {
   userId: id.optional(),
 };
 export const ledgerQuery = z.object({ ...selection, ...pageQuery, itemId: id.optional() });
+export const executedQuery = z.object({ propertyId: selection.propertyId, userId: selection.userId });
 export const trailQuery = z.object({ ...selection, language: language.default('en') });
 export const reportQuery = trailQuery.extend({
   format: z.enum(['json', 'xlsx']).default('json'),
