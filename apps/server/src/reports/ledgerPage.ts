@@ -23,9 +23,10 @@ export async function ledgerPage(
   const { access } = selection;
   let figures = selectedLedger(db, selection);
   if (cursor !== undefined) figures = figures.where(olderThan(cursor));
-  if (itemId !== undefined) figures = figures.where('ledger.itemId', '=', itemId);
-  const newest = figures.orderBy('ledger.at', 'desc').orderBy('ledger.id', 'desc');
-  const rows = await withNames(db, newest.limit(PAGE_ROWS + 1))
+  // Ids rise with time within a project, so both orders agree. By time, SQLite would read every item's rows.
+  figures =
+    itemId === undefined ? figures.orderBy('ledger.at', 'desc') : figures.where('ledger.itemId', '=', itemId);
+  const rows = await withNames(db, figures.orderBy('ledger.id', 'desc').limit(PAGE_ROWS + 1))
     .select(['ledger.propertyId', 'ledger.capturerId', 'entry.status'])
     .orderBy('ledger.at', 'desc')
     .orderBy('ledger.id', 'desc')

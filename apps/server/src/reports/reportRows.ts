@@ -46,6 +46,13 @@ function postedSums(db: Database, selection: Selection) {
     .select([sum('amount', during).as('period'), sum('valueMicros', during).as('periodMicros')]);
 }
 
+function sumsByItem(db: Database, selection: Selection): Promise<(Posted & { itemId: string })[]> {
+  const isWholeProject = selection.propertyId === undefined && selection.access.propertyIds === null;
+  // The cast hides the index by item, which SQLite would read whole even for one property.
+  const itemId = isWholeProject ? sql<string>`ledger."itemId"` : sql<string>`cast(ledger."itemId" as text)`;
+  return postedSums(db, selection).select(itemId.as('itemId')).groupBy(itemId).execute();
+}
+
 /** Only a reversed entry can be of another measure or property than its item is now. */
 function reversedSums(db: Database, selection: Selection): Promise<(Identity & Posted)[]> {
   const reversals = db
@@ -78,7 +85,7 @@ async function formerRows(db: Database, sums: (Identity & Posted)[]): Promise<Re
 
 /** Every selected item with what the ledger holds of it, in no order. */
 export async function reportRows(db: Database, selection: Selection): Promise<ReportRow[]> {
-  const sums = await postedSums(db, selection).select('ledger.itemId').groupBy('ledger.itemId').execute();
+  const sums = await sumsByItem(db, selection);
   const postedByItem = new Map<string, Posted>(sums.map((sum) => [sum.itemId, sum]));
   const items = await itemsOf(db, selection, selection.propertyId)
     .select(['item.id as itemId', 'item.propertyId', 'line.mode', 'line.unit', ...LINE_COLUMNS])
