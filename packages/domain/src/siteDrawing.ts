@@ -1,6 +1,6 @@
 import { shapeParts, shapePoints, type Fence, type LatLng, type Path } from './fence';
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 const PADDING = 0.88;
 
 export interface SiteDrawing {

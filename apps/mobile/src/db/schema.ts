@@ -1,4 +1,4 @@
-import type { entries, photos, sessions } from './tables/captured';
+import type { entries, heldPhotos, photos, sessions } from './tables/captured';
 import type { approvedPhotos, projects, properties } from './tables/downloaded';
 
 export * from './tables/captured';
@@ -10,3 +10,4 @@ export type LocalApprovedPhoto = typeof approvedPhotos.$inferSelect;
 export type LocalSession = typeof sessions.$inferSelect;
 export type LocalEntry = typeof entries.$inferSelect;
 export type LocalPhoto = typeof photos.$inferSelect;
+export type HeldPhoto = typeof heldPhotos.$inferSelect;

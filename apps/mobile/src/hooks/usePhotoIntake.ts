@@ -4,7 +4,8 @@ import { useText } from '@/i18n/useText';
 import { chooseFromGallery } from '@/services/camera/gallery';
 import { saveInputs } from '@/store/draftStore';
 import { showNotice } from '@/store/feedbackStore';
-import { isUnderWay, takeInPhoto, usePhotoIntakeStore, type PhotoTarget } from '@/store/photoIntakeStore';
+import { takeInPhoto, type PhotoTarget } from '@/store/photoActions';
+import { isUnderWay, usePhotoIntakeStore } from '@/store/photoIntakeStore';
 
 /** One item's pictures that are on their way, the room left for more, and the gallery. */
 export function usePhotoIntake(target: PhotoTarget, attachedCount: number) {

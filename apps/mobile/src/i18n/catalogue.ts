@@ -13,6 +13,7 @@ import { problems } from './areas/problems';
 import { signIn } from './areas/signIn';
 import { myProjects } from './areas/myProjects';
 import { downloads } from './areas/downloads';
+import { removal } from './areas/removal';
 import { sending } from './areas/sending';
 import { sessionDetail } from './areas/sessionDetail';
 import { settings } from './areas/settings';
@@ -34,6 +35,7 @@ export const catalogue = {
   signIn,
   myProjects,
   downloads,
+  removal,
   sending,
   sessionDetail,
   settings,

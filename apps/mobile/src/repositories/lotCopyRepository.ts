@@ -5,8 +5,9 @@ import {
   readTypedValue,
   type ValueRefusal,
 } from '@progress/domain';
+import { eq } from 'drizzle-orm';
 import type { Reader } from '@/db/database';
-import { entries, type LocalEntry, type LocalProperty } from '@/db/schema';
+import { entries, houseModels, type LocalEntry, type LocalProperty } from '@/db/schema';
 import type { PassedFix } from '@/types/position';
 import { listItems, listProperties, type LocalItem } from './budgetRepository';
 import { entryText, findDraft, insertDraft, valueColumns, type DraftTools } from './draftRepository';
@@ -15,6 +16,8 @@ import { reviewDraft, type ChangedEntry } from './finishRepository';
 /** What a draft's values would do on another lot. */
 export interface LotPlan {
   lot: LocalProperty;
+  /** Its house model, which explains values that find no item there. */
+  modelName: string | undefined;
   /** A lot's own draft is never written over. */
   hasDraft: boolean;
   values: { item: LocalItem; text: string; executedAmount: number; overlaps: boolean }[];
@@ -32,10 +35,10 @@ function counterparts(items: LocalItem[]) {
   return (entry: LocalEntry) => byLine.get(lineIdOf(entry.budgetItemId)) ?? byName.get(namingOf(entry));
 }
 
-async function planLot(db: Reader, lot: LocalProperty, changed: ChangedEntry[]): Promise<LotPlan> {
+async function planLot(db: Reader, lot: LocalProperty, changed: ChangedEntry[], modelName?: string) {
   const { projectId, id: propertyId } = lot;
   const hasDraft = Boolean(await findDraft(db, { projectId, propertyId }));
-  const plan: LotPlan = { lot, hasDraft, values: [], skipped: [] };
+  const plan: LotPlan = { lot, modelName, hasDraft, values: [], skipped: [] };
   if (hasDraft) return plan;
   const counterpartOf = counterparts(await listItems(db, projectId, propertyId));
   for (const { entry } of changed) {
@@ -68,7 +71,9 @@ export async function planLotCopies(
   if (!review) return [];
   const chosen = new Set(lotIds);
   const lots = (await listProperties(db, review.project.id)).filter(({ id }) => chosen.has(id));
-  return Promise.all(lots.map((lot) => planLot(db, lot, review.changed)));
+  const models = await db.select().from(houseModels).where(eq(houseModels.projectId, review.project.id));
+  const modelOf = (lot: LocalProperty) => models.find(({ id }) => id === lot.modelId)?.name;
+  return Promise.all(lots.map((lot) => planLot(db, lot, review.changed, modelOf(lot))));
 }
 
 /** Starts a draft on each lot that takes any of the values, and gives their ids. Notes and photos stay behind. */

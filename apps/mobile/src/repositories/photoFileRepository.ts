@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { isAmong } from '@/db/bulk';
 import type { Reader } from '@/db/database';
-import { approvedPhotos, photos } from '@/db/schema';
+import { approvedPhotos, heldPhotos, photos } from '@/db/schema';
 import type { PhotoFiles } from '@/types/photoFiles';
 
 /** Deletes those of the files that no row names any more. Call it after the rows are gone, never before. */
@@ -16,6 +16,7 @@ export async function releasePhotoFiles(
     .select({ path: photos.localPath })
     .from(photos)
     .where(isAmong(photos.localPath, candidates))
+    .union(db.select({ path: heldPhotos.localPath }).from(heldPhotos))
     .union(
       db
         .select({ path: approvedPhotos.localPath })

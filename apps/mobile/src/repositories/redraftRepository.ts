@@ -3,7 +3,7 @@ import type { Transaction } from '@/db/database';
 import { entries, photos, sessions } from '@/db/schema';
 import { findDraft, type DraftTools } from './draftRepository';
 import { reviewDraft, storeEstimates } from './finishRepository';
-import { readWholeSession, type WholeSession } from './sessionRepository';
+import { findCorrectionId, readWholeSession, type WholeSession } from './sessionRepository';
 
 const NOT_UPLOADED = { uploadState: 'pending', remotePath: null } as const;
 
@@ -28,7 +28,9 @@ async function becomeDraft(tx: Transaction, session: WholeSession, newId: () => 
       .where(eq(entries.sessionId, kept.id));
     const moving = eq(entries.sessionId, absorbed.id);
     const shared = await tx.$count(entries, and(moving, inArray(entries.budgetItemId, keptItems)));
-    if (shared > 0 || absorbed.mayBeOnServer) throw new DraftConflictError();
+    // A session names the one that it corrects, and the one left unnamed could be duplicated again.
+    const correctsTwo = kept.duplicatedFrom !== null && absorbed.duplicatedFrom !== null;
+    if (shared > 0 || correctsTwo || absorbed.mayBeOnServer) throw new DraftConflictError();
     // The server ties an uploaded photo's id to its session.
     const movingIds = tx.select({ id: entries.id }).from(entries).where(moving);
     for (const { id } of await tx.select().from(photos).where(inArray(photos.entryId, movingIds))) {
@@ -62,12 +64,12 @@ export function reopenSession({ db, newId }: DraftTools, sessionId: string): Pro
   });
 }
 
-/** Copies a rejected session into a draft, under new ids. The copy shares the photos' files. */
+/** Copies a rejected session into a draft, once, under new ids. The copy shares the photos' files. */
 export function copyRejectedSession({ db, newId }: DraftTools, rejectedId: string): Promise<string> {
   return db.write(['sessions', 'entries'], async (tx) => {
     const rejected = await requireSession(tx, rejectedId, ['rejected']);
-    const draft = await findDraft(tx, rejected);
-    if (draft?.duplicatedFrom === rejectedId) return draft.id;
+    const correctionId = await findCorrectionId(tx, rejectedId);
+    if (correctionId) return correctionId;
 
     const sessionId = newId();
     const { projectId, propertyId, propertyCode, startedAt, startLat, startLng, startAccuracyM, distanceM } =

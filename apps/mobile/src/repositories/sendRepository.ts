@@ -23,6 +23,10 @@ export const beginSend = async (db: Database, sessionId: string): Promise<boolea
 export const endSendWithProblem = (db: Database, sessionId: string, problem: Problem) =>
   change(db, sessionId, { status: 'ready', problem });
 
+/** Before the record leaves, so that a kill can neither hide that it left nor use its number twice. */
+export const noteRecordLeaving = (db: Database, sessionId: string, attempts: number) =>
+  change(db, sessionId, { mayBeOnServer: true, attempts });
+
 export const setMayBeOnServer = (db: Database, sessionId: string, mayBeOnServer: boolean) =>
   change(db, sessionId, { mayBeOnServer });
 

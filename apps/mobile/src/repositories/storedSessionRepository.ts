@@ -46,11 +46,11 @@ export async function putStoredSessions(
 ): Promise<(string | null)[]> {
   if (stored.length === 0) return [];
   const ids = stored.map((session) => session.id);
-  const origins = await tx
-    .select({ id: sessions.id, duplicatedFrom: sessions.duplicatedFrom })
+  const counted = await tx
+    .select({ id: sessions.id, attempts: sessions.attempts })
     .from(sessions)
     .where(isAmong(sessions.id, ids));
-  const originOf = new Map(origins.map(({ id, duplicatedFrom }) => [id, duplicatedFrom]));
+  const attemptsOf = new Map(counted.map(({ id, attempts }) => [id, attempts]));
   const files = new Map((await deleteSessions(tx, isAmong(sessions.id, ids))).map((file) => [file.id, file]));
   await tx.delete(serverCopies).where(isAmong(serverCopies.sessionId, ids));
 
@@ -59,7 +59,7 @@ export async function putStoredSessions(
     startLat: session.startLat ?? 0,
     startLng: session.startLng ?? 0,
     distanceM: session.distanceM ?? 0,
-    duplicatedFrom: originOf.get(session.id) ?? null,
+    attempts: attemptsOf.get(session.id) ?? 0,
     problem: null,
     mayBeOnServer: true,
   }));

@@ -1,8 +1,7 @@
-import { shapePoints, type Fence, type LatLng, type Path } from '@progress/domain';
+import { METRES_PER_DEGREE, shapePoints, type Fence, type LatLng, type Path } from '@progress/domain';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const METRES_PER_DEGREE = 111_195;
 const MARGIN = 1.25;
 
 /** Apple's map needs no key. Google's crashes without one, and a key is a build setting. */

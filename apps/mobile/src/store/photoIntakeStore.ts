@@ -1,22 +1,16 @@
-import { distanceToSiteM, isWithinFence, type Fence, type PhotoSource } from '@progress/domain';
 import { create } from 'zustand';
-import type { LocalItem } from '@/repositories/budgetRepository';
-import { attachPhoto } from '@/repositories/draftRepository';
-import type { Picture } from '@/services/camera/gallery';
-import { shrinkPhoto } from '@/services/camera/shrinkPhoto';
-import { releaseTemporaryPicture } from '@/services/camera/temporaryPicture';
-import { awaitPhotoFix, photoFixNow } from '@/services/position/photoFix';
-import { activeAccount } from './accountStore';
-import { holdSiteWatch } from './siteStore';
+import { whenAccountLeaves } from './accountWork';
 
-type PhotoRefusal =
-  'outside' | 'takenElsewhere' | 'mocked' | 'holdExpired' | 'tooMany' | 'unreadable' | 'storage';
-
-export interface PhotoTarget {
-  sessionId: string;
-  item: LocalItem;
-  fence: Fence;
-}
+export type PhotoRefusal =
+  | 'outside'
+  | 'takenElsewhere'
+  | 'mocked'
+  | 'holdExpired'
+  | 'holdUntimed'
+  | 'placeGone'
+  | 'tooMany'
+  | 'unreadable'
+  | 'storage';
 
 /** A picture on its way to an entry, or the reason that it did not get there. */
 export interface IncomingPhoto {
@@ -36,48 +30,17 @@ export const isUnderWay = ({ state }: IncomingPhoto): boolean => state === 'stor
 const change = (next: (incoming: IncomingPhoto[]) => IncomingPhoto[]) =>
   usePhotoIntakeStore.setState(({ incoming }) => ({ incoming: next(incoming) }));
 
-/** Checks, reduces and stores a picture in the background. A refusal stays listed until it is dismissed. */
-export async function takeInPhoto(
-  { sessionId, item, fence }: PhotoTarget,
-  picture: Picture,
-  source: PhotoSource,
-) {
-  const account = activeAccount();
-  const id = account.newId();
-  const takenAt = account.now().toISOString();
+/** Lists a picture until it is dismissed, which also aborts `signal`. */
+export function listIncomingPhoto(photo: Omit<IncomingPhoto, 'dismiss'>) {
   const cancel = new AbortController();
-  const { tracker, release } = holdSiteWatch(fence);
-  const show = (state: IncomingPhoto['state']) =>
-    change((all) => all.map((photo) => (photo.id === id ? { ...photo, state } : photo)));
   const dismiss = () => {
     cancel.abort();
-    change((all) => all.filter((photo) => photo.id !== id));
+    change((all) => all.filter((other) => other.dismiss !== dismiss));
   };
-
-  async function attach() {
-    const { ownPosition } = picture;
-    if (ownPosition && !isWithinFence(fence, distanceToSiteM(fence, ownPosition))) return 'takenElsewhere';
-    let checked = photoFixNow(tracker);
-    if (!checked) show('held');
-    checked ??= await awaitPhotoFix(tracker, cancel.signal);
-    if ('refusal' in checked) return checked.refusal;
-    show('storing');
-    const uri = await shrinkPhoto(picture.uri).catch(() => null);
-    if (uri === null) return 'unreadable';
-    return attachPhoto(account, { sessionId, item, fix: checked.fix }, { uri, source, takenAt })
-      .catch(() => 'storage' as const)
-      .finally(() => releaseTemporaryPicture(uri));
-  }
-
-  change((all) => [
-    ...all,
-    { id, sessionId, itemId: item.id, description: item.description, state: 'storing', dismiss },
-  ]);
-  const outcome = await attach();
-  release();
-  releaseTemporaryPicture(picture.uri);
-  if (outcome === 'attached' || outcome === 'cancelled') dismiss();
-  else show(outcome);
+  const show = (state: IncomingPhoto['state']) =>
+    change((all) => all.map((other) => (other.dismiss === dismiss ? { ...other, state } : other)));
+  change((all) => [...all, { ...photo, dismiss }]);
+  return { show, dismiss, signal: cancel.signal };
 }
 
 /** Resolves once none of the session's pictures is being stored or held. */
@@ -98,3 +61,5 @@ export function dismissIncomingPhotos(sessionId: string): void {
   for (const photo of usePhotoIntakeStore.getState().incoming)
     if (photo.sessionId === sessionId) photo.dismiss();
 }
+
+whenAccountLeaves(() => usePhotoIntakeStore.getState().incoming.forEach((photo) => photo.dismiss()));

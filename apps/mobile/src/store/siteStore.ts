@@ -1,55 +1,56 @@
-import type { Fence } from '@progress/domain';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { isDeviceRooted } from '@/services/position/deviceIntegrity';
 import { positionSource } from '@/services/position/positionSource';
 import { SiteTracker } from '@/services/position/siteTracker';
-import type { PassedFix, SiteStatus } from '@/types/position';
+import type { PassedFix, Site, SiteStatus } from '@/types/position';
 
 /** Bridges the moment between one step of the flow closing and the next one opening. */
 const LINGER_MS = 2_000;
 const UNWATCHED: SiteStatus = { started: false, obstacle: null, fix: null, lock: 'noFix' };
 
-/** What the newest watch has found. */
+/** What the watch of the open flow has found. */
 export const useSiteStore = create<SiteStatus>(() => UNWATCHED);
 
 interface SharedWatch {
-  fenceKey: string;
   tracker: SiteTracker;
   holders: number;
   end: () => void;
 }
 
-let newest: SharedWatch | null = null;
+/** By project. A held photo can keep one going while another project is open. */
+const watches = new Map<string, SharedWatch>();
+let shown: SiteTracker | undefined;
 
-function beginWatch(fence: Fence, fenceKey: string): SharedWatch {
-  const tracker = new SiteTracker(fence, { source: positionSource, isRooted: isDeviceRooted });
+function show(tracker: SiteTracker | undefined): void {
+  shown = tracker;
+  useSiteStore.setState(tracker?.status ?? UNWATCHED);
+}
+
+function beginWatch(site: Site): SharedWatch {
+  const tracker = new SiteTracker(site, { source: positionSource, isRooted: isDeviceRooted });
   const waking = AppState.addEventListener('change', (state) => {
     if (state === 'active' && tracker.status.started) void tracker.restart({ mayAsk: false });
   });
   const watch: SharedWatch = {
-    fenceKey,
     tracker,
     holders: 0,
     end() {
       waking.remove();
       tracker.stop();
-      if (newest !== watch) return;
-      newest = null;
-      useSiteStore.setState(UNWATCHED);
+      watches.delete(site.id);
+      if (shown === tracker) show(undefined);
     },
   };
-  newest = watch;
-  tracker.subscribe(() => newest === watch && useSiteStore.setState(tracker.status));
+  watches.set(site.id, watch);
+  tracker.subscribe(() => shown === tracker && show(tracker));
   void tracker.restart({ mayAsk: true });
   return watch;
 }
 
-/** The steps of the flow and any held photos share one watch, which ends when the last of them releases it. */
-export function holdSiteWatch({ siteLat, siteLng, geofenceRadiusM, siteShape }: Fence) {
-  const fence = { siteLat, siteLng, geofenceRadiusM, siteShape };
-  const fenceKey = JSON.stringify(fence);
-  const watch = newest?.fenceKey === fenceKey ? newest : beginWatch(fence, fenceKey);
+/** Shares the project's watch, with the fence that it has now. It ends when its last holder releases it. */
+export function joinSiteWatch(site: Site) {
+  const watch = watches.get(site.id) ?? beginWatch(site);
   watch.holders += 1;
   return {
     tracker: watch.tracker,
@@ -57,12 +58,20 @@ export function holdSiteWatch({ siteLat, siteLng, geofenceRadiusM, siteShape }: 
   };
 }
 
+/** For the steps of the flow, which follow the stored project: their fence is the newest, and their watch shows. */
+export function holdSiteWatch(site: Site) {
+  const held = joinSiteWatch(site);
+  held.tracker.moveFence(site);
+  if (shown !== held.tracker) show(held.tracker);
+  return held;
+}
+
 /** The watch of the flow that is open. */
-export const siteTracker = (): SiteTracker | undefined => newest?.tracker;
+export const siteTracker = (): SiteTracker | undefined => shown;
 
 /** The fix that allows an edit at this moment. It may have just run out, which the screen then shows. */
 export function editingFix(): PassedFix | null {
-  const fix = newest?.tracker.editingPass ?? null;
-  if (newest && !fix) useSiteStore.setState(newest.tracker.status);
+  const fix = shown?.editingPass ?? null;
+  if (shown && !fix) show(shown);
   return fix;
 }

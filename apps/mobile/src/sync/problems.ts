@@ -50,6 +50,7 @@ const CONTENT_FAULTS: readonly Problem['code'][] = [
   'position_refused',
   'photo_lost',
   'invalid_photo',
+  'later_send_stored',
 ];
 
 /** Whether sending the same session again would only fail again. */

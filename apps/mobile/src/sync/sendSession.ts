@@ -4,6 +4,7 @@ import type { Database } from '@/db/database';
 import {
   beginSend,
   endSendWithProblem,
+  noteRecordLeaving,
   recordReceipt,
   setMayBeOnServer,
   setUploadState,
@@ -79,9 +80,10 @@ async function deliver(tools: SyncTools, sessionId: string, options: SendOptions
 
 async function sendRecord(tools: SyncTools, session: WholeSession, signal?: AbortSignal): Promise<void> {
   const { client, db } = tools;
-  await setMayBeOnServer(db, session.id, true);
+  const attempt = session.attempts + 1;
+  await noteRecordLeaving(db, session.id, attempt);
   const receipt = await client
-    .sendSession(session.id, toSessionRecord(session, tools.now()), { signal })
+    .sendSession(session.id, { ...toSessionRecord(session, tools.now()), attempt }, { signal })
     .catch(async (error: unknown) => {
       if (error instanceof ApiError && error.status < 500)
         await setMayBeOnServer(db, session.id, session.mayBeOnServer);

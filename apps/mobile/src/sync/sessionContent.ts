@@ -12,6 +12,7 @@ export function toSessionRecord(session: WholeSession, now: Date): SessionRecord
     startLat,
     startLng,
     startAccuracyM,
+    duplicatedFrom: session.duplicatedFrom ?? undefined,
     deviceNow: now.toISOString(),
     entries: session.entries.map((entry) => {
       const { id, budgetItemId, mode, unit, value, note, lat, lng, accuracyM } = entry;

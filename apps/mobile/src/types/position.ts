@@ -1,4 +1,13 @@
-import type { LatLng, PositionJudgement, Reading } from '@progress/domain';
+import type { Fence, LatLng, PositionJudgement, Reading } from '@progress/domain';
+
+/** A project's fence. */
+export type Site = Fence & { id: string };
+
+/** One instant, by the clock that the user can set and by the one that they cannot. */
+export interface Moment {
+  clockMs: number;
+  uptimeMs: number;
+}
 
 export interface TimedReading extends Reading {
   timestampMs: number;

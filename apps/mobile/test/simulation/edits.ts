@@ -1,8 +1,9 @@
 import { remainingValue } from '@progress/domain';
 import assert from 'node:assert/strict';
 import { acceptsCapture, listItems, readProject } from '@/repositories/budgetRepository';
-import { attachPhoto, openDraft, saveEntry } from '@/repositories/draftRepository';
+import { openDraft, saveEntry } from '@/repositories/draftRepository';
 import { finishDrafts, finishObstacle, reviewDraft } from '@/repositories/finishRepository';
+import { abandonPhoto, attachPhoto, keepPhoto } from '@/repositories/newPhotoRepository';
 import { copyRejectedSession, DraftConflictError, reopenSession } from '@/repositories/redraftRepository';
 import { findCorrectionId, listSessions, readWholeSession } from '@/repositories/sessionRepository';
 import { removeEntry, removePhoto, removeSession } from '@/repositories/unsentRepository';
@@ -38,8 +39,10 @@ async function recordWork({ chance }, phone, tools, { id: sessionId, projectId, 
     const attached = [];
     for (const shot of shots) {
       phone.disk.set('shot', shot);
-      const photo = { uri: 'shot', source: 'camera', takenAt: tools.now().toISOString() } as const;
+      const takenAt = tools.now().toISOString();
+      const photo = await keepPhoto(tools, { id: tools.newId(), uri: 'shot', source: 'camera', takenAt });
       if ((await attachPhoto(tools, target, photo)) === 'attached') attached.push(sha256(shot));
+      else await abandonPhoto(tools, photo);
     }
     phone.witness.learn();
     const kept = phone.witness.unsent.get(sessionId).work[target.item.id];

@@ -7,8 +7,8 @@ import { Icon } from '@/components/shared/Icon';
 import type { LocalPhoto } from '@/db/schema';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
-import { askToConfirm } from '@/store/feedbackStore';
 import type { IncomingPhoto } from '@/store/photoIntakeStore';
+import { confirmRemoval } from '@/store/removalQuestions';
 import { dropPhoto } from '@/store/sessionActions';
 import { radii, spacing, tones } from '@/theme/tokens';
 
@@ -37,8 +37,7 @@ export function EntryPhotos({ title, fence, photos, underWay = [] }: Props) {
   }
 
   async function remove(photoId: string) {
-    const question = { title: t('camera.removeTitle'), message: t('camera.removeMessage') };
-    if (!(await askToConfirm({ ...question, confirmLabel: t('camera.remove'), destructive: true }))) return;
+    if (!(await confirmRemoval('photo'))) return;
     if (photos.length === 1) setViewed(null);
     await dropPhoto(photoId);
   }

@@ -9,11 +9,14 @@ const shorten = (text: string) =>
   text.length > NAME_LENGTH ? `${text.slice(0, NAME_LENGTH).trim()}…` : text;
 const dismissAll = (photos: IncomingPhoto[]) => () => photos.forEach((photo) => photo.dismiss());
 
-/** Held and refused pictures. A refusal stays until it is dismissed, since it may come while no one is looking. */
-export function PhotoNotices({ sessionId }: { sessionId: string }) {
+/**
+ * Held and refused pictures, of one session or of all.
+ * A refusal stays until it is dismissed, since it may come while no one is looking.
+ */
+export function PhotoNotices({ sessionId }: { sessionId?: string }) {
   const t = useText();
   const incoming = usePhotoIntakeStore((state) => state.incoming).filter(
-    (photo) => photo.sessionId === sessionId,
+    (photo) => sessionId === undefined || photo.sessionId === sessionId,
   );
   const held = incoming.filter(({ state }) => state === 'held');
   const refused = incoming.filter((photo) => !isUnderWay(photo));

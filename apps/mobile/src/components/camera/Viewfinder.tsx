@@ -11,7 +11,7 @@ import { usePhotoIntake } from '@/hooks/usePhotoIntake';
 import { useText } from '@/i18n/useText';
 import { takePicture } from '@/services/camera/takePicture';
 import { showNotice } from '@/store/feedbackStore';
-import { takeInPhoto, type PhotoTarget } from '@/store/photoIntakeStore';
+import { takeInPhoto, type PhotoTarget } from '@/store/photoActions';
 import { spacing } from '@/theme/tokens';
 import { CameraUnavailableCard } from './CameraUnavailableCard';
 import { EntryPhotos } from './EntryPhotos';

@@ -13,6 +13,7 @@ import { useText } from '@/i18n/useText';
 import { acceptsCapture } from '@/repositories/budgetRepository';
 import type { SessionListing } from '@/repositories/sessionRepository';
 import { spacing } from '@/theme/tokens';
+import { placeTitle } from './placeTitle';
 
 interface Props {
   session: SessionListing;
@@ -25,13 +26,11 @@ export function SessionCard({ session, project, wasDuplicated }: Props) {
   const format = useFormat();
   const navigation = useNavigation();
   const { id: sessionId, status, sentAmount } = session;
-  const place =
-    session.propertyCode ??
-    t(project.propertyCount > 0 ? 'common.generalWorks' : 'project.list.wholeProject');
+  const place = placeTitle(t, { session, project }) ?? t('project.list.wholeProject');
   const canResume = status === 'draft' && acceptsCapture(project);
   const details = [
-    t('project.list.items', { count: session.entryCount }),
-    session.photoCount > 0 && t('project.list.photos', { count: session.photoCount }),
+    t('sessionDetail.entries', { count: session.entryCount }),
+    session.photoCount > 0 && t('sessionDetail.photos', { count: session.photoCount }),
   ];
   const remarks = [
     status === 'approved' &&

@@ -12,7 +12,7 @@ export function LotPlanCard({ plan, currency }: { plan: LotPlan; currency: strin
   const t = useText();
   const format = useFormat();
   const refusalText = useRefusalText();
-  const { lot, hasDraft, values, skipped } = plan;
+  const { lot, modelName, hasDraft, values, skipped } = plan;
   const executed = values.reduce((total, value) => total + value.executedAmount, 0);
   const overlapping = values.filter((value) => value.overlaps);
   const isClean = !hasDraft && skipped.length + overlapping.length === 0;
@@ -24,6 +24,7 @@ export function LotPlanCard({ plan, currency }: { plan: LotPlan; currency: strin
         tone={isClean ? 'success' : 'warning'}
         title={lot.code}
         details={[
+          modelName,
           hasDraft
             ? t('finish.lots.hasDraft')
             : t('finish.lots.taken', { taken: values.length, total: values.length + skipped.length }),

@@ -15,7 +15,7 @@ import { entryText } from '@/repositories/draftRepository';
 import type { ChangedEntry, FlaggedEntry } from '@/repositories/finishRepository';
 import type { WholeEntry } from '@/repositories/sessionRepository';
 import { forgetInput } from '@/store/draftStore';
-import { askToConfirm } from '@/store/feedbackStore';
+import { confirmRemoval } from '@/store/removalQuestions';
 import { dropEntry } from '@/store/sessionActions';
 import { spacing } from '@/theme/tokens';
 
@@ -32,12 +32,7 @@ export function ReviewEntryCard({ row, project }: { row: ReviewRow; project: Loc
   const station = stationM(project, entry);
 
   async function drop() {
-    const question = {
-      title: t('finish.dropTitle'),
-      message: t('finish.dropMessage'),
-      confirmLabel: t('finish.drop'),
-    };
-    if (!problem && !(await askToConfirm({ ...question, destructive: true }))) return;
+    if (!problem && !(await confirmRemoval('entry'))) return;
     if ((await dropEntry(entry.id)) !== null) forgetInput(entry.budgetItemId);
   }
 
@@ -73,7 +68,7 @@ export function ReviewEntryCard({ row, project }: { row: ReviewRow; project: Loc
             <RoundButton
               icon="trash-2"
               kind="plain"
-              label={t('finish.dropNamed', { item: entry.description })}
+              label={t('removal.entryNamed', { item: entry.description })}
               onPress={() => void drop()}
             />
           )}
@@ -88,7 +83,7 @@ export function ReviewEntryCard({ row, project }: { row: ReviewRow; project: Loc
             compact
             kind="danger"
             icon="trash-2"
-            label={t('finish.drop')}
+            label={t('removal.entry.confirm')}
             onPress={() => void drop()}
           />
         )}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { placeTitle } from '@/components/project/placeTitle';
 import { AppText } from '@/components/shared/AppText';
 import { ListCard } from '@/components/shared/ListCard';
 import { SessionStatusPill, STATUS_LOOKS } from '@/components/shared/SessionStatusPill';
@@ -8,7 +9,6 @@ import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import type { SessionListing } from '@/repositories/sessionRepository';
 import type { Problem } from '@/types/problem';
-import { placeOf } from './placeOf';
 
 interface Props {
   session: SessionListing;
@@ -23,7 +23,7 @@ export function SentSessionCard({ session, project, problem }: Props) {
   return (
     <ListCard
       {...STATUS_LOOKS[session.status]}
-      title={placeOf(t, session, project) ?? project.name}
+      title={placeTitle(t, { session, project }) ?? project.name}
       details={[
         t('sessionDetail.entries', { count: session.entryCount }),
         session.photoCount > 0 && t('sessionDetail.photos', { count: session.photoCount }),

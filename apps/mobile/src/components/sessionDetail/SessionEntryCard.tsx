@@ -9,7 +9,7 @@ import type { LocalSession } from '@/db/schema';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import type { WholeEntry } from '@/repositories/sessionRepository';
-import { askToConfirm } from '@/store/feedbackStore';
+import { confirmRemoval } from '@/store/removalQuestions';
 import { dropEntry } from '@/store/sessionActions';
 import { spacing } from '@/theme/tokens';
 import { entryTrouble } from './entryTrouble';
@@ -30,11 +30,10 @@ export function SessionEntryCard({ entry, session, currency, editable, onOpenPho
   const value = approved ?? entry.value;
   const shown = (amount: number) => format.itemValue(entry, amount);
   const trouble = editable ? entryTrouble(t, entry, session.problem) : null;
-  const drop = { label: t('sessionDetail.drop'), onPress: () => void dropEntry(entry.id) };
+  const drop = { label: t('removal.entry.confirm'), onPress: () => void dropEntry(entry.id) };
 
   async function confirmDrop() {
-    const question = { title: t('sessionDetail.dropTitle'), message: t('sessionDetail.dropMessage') };
-    if (await askToConfirm({ ...question, confirmLabel: drop.label, destructive: true })) drop.onPress();
+    if (await confirmRemoval('entry')) drop.onPress();
   }
 
   return (
@@ -54,7 +53,7 @@ export function SessionEntryCard({ entry, session, currency, editable, onOpenPho
           <RoundButton
             kind="plain"
             icon="trash-2"
-            label={t('sessionDetail.dropNamed', { item })}
+            label={t('removal.entryNamed', { item })}
             onPress={() => void confirmDrop()}
           />
         )}

@@ -31,6 +31,8 @@ export const sessions = sqliteTable(
     problem: text({ mode: 'json' }).$type<Problem>(),
     /** Its record left the phone, so the server may hold it although no reply came. */
     mayBeOnServer: flag(),
+    /** How often its record left. By this the server tells a delayed send from the latest. */
+    attempts: integer().notNull().default(0),
     revision: integer().notNull().default(0),
     sentAt: text(),
     reviewedAt: text(),
@@ -108,6 +110,23 @@ export const photos = sqliteTable(
   },
   (table) => [index('photos_by_entry').on(table.entryId), index('photos_by_file').on(table.localPath)],
 );
+
+/** Pictures that wait for a passing fix. They are no part of an entry, and are never sent. */
+export const heldPhotos = sqliteTable('held_photos', {
+  id: text().primaryKey(),
+  sessionId: text()
+    .notNull()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+  itemId: text().notNull(),
+  description: text().notNull(),
+  localPath: text().notNull(),
+  byteSize: integer().notNull(),
+  source: text({ enum: PHOTO_SOURCES }).notNull(),
+  takenAt: text().notNull(),
+  /** When the wait began. */
+  clockMs: real().notNull(),
+  uptimeMs: real().notNull(),
+});
 
 /** What the server holds of a session that is still unsent here, because a reply was lost. */
 export const serverCopies = sqliteTable('server_copies', {

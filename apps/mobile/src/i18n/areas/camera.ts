@@ -15,7 +15,7 @@ const en = {
     one: '%{count} photo is waiting for a precise position',
     other: '%{count} photos are waiting for a precise position',
   },
-  heldHint: 'Step outside or next to a window within %{minutes} minutes, and keep the app open.',
+  heldHint: 'Step outside or next to a window within %{minutes} minutes, with the app open.',
   giveUp: 'Do not wait',
   refusedTitle: { one: '%{count} photo was not added', other: '%{count} photos were not added' },
   refused: {
@@ -23,6 +23,8 @@ const en = {
     takenElsewhere: 'It was taken away from the site.',
     mocked: 'A simulated location was detected.',
     holdExpired: 'No precise position arrived within %{minutes} minutes.',
+    holdUntimed: 'The phone was restarted or its clock changed while it waited. Take it again.',
+    placeGone: 'Its draft or its item is no longer on this phone.',
     tooMany: 'An item takes at most %{limit} photos.',
     unreadable: 'The picture could not be read, or the phone has no room for it.',
     storage: 'The phone could not save it. Free up some storage.',
@@ -34,9 +36,6 @@ const en = {
   deniedHint: 'Allow the camera in settings, or choose a photo from the gallery.',
   missing: 'The camera is not available',
   missingHint: 'Another app may be using it. You can choose a photo from the gallery.',
-  removeTitle: 'Remove this photo?',
-  removeMessage: 'It is deleted from the phone and will not be sent.',
-  remove: 'Remove',
 };
 
 const es: typeof en = {
@@ -56,7 +55,7 @@ const es: typeof en = {
     one: '%{count} foto espera una ubicación precisa',
     other: '%{count} fotos esperan una ubicación precisa',
   },
-  heldHint: 'Sal al exterior o acércate a una ventana en menos de %{minutes} minutos, sin cerrar la app.',
+  heldHint: 'Sal al exterior o acércate a una ventana en menos de %{minutes} minutos, con la app abierta.',
   giveUp: 'No esperar',
   refusedTitle: { one: '%{count} foto no se agregó', other: '%{count} fotos no se agregaron' },
   refused: {
@@ -64,6 +63,8 @@ const es: typeof en = {
     takenElsewhere: 'Se tomó fuera de la obra.',
     mocked: 'Se detectó una ubicación simulada.',
     holdExpired: 'No llegó una ubicación precisa en %{minutes} minutos.',
+    holdUntimed: 'El teléfono se reinició o cambió de hora durante la espera. Vuelve a tomarla.',
+    placeGone: 'Su borrador o su partida ya no está en este teléfono.',
     tooMany: 'Una partida admite hasta %{limit} fotos.',
     unreadable: 'No se pudo leer la imagen, o no cabe en el teléfono.',
     storage: 'El teléfono no pudo guardarla. Libera espacio.',
@@ -75,9 +76,6 @@ const es: typeof en = {
   deniedHint: 'Permite la cámara en los ajustes o elige una foto de la galería.',
   missing: 'La cámara no está disponible',
   missingHint: 'Puede que otra app la esté usando. Puedes elegir una foto de la galería.',
-  removeTitle: '¿Quitar esta foto?',
-  removeMessage: 'Se borra del teléfono y no se enviará.',
-  remove: 'Quitar',
 };
 
 export const camera = { en, es };

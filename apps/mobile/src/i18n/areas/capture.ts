@@ -52,7 +52,8 @@ const en = {
   leaveTitle: 'Leave without saving?',
   leaveMessage: 'Your latest changes could not be saved and will be lost. Earlier work is kept.',
   leave: 'Leave',
-  draftConflict: 'An open draft already has some of these items. Finish or discard it first.',
+  draftConflict:
+    'An open draft has some of these items, or is another correction. Finish or discard it first.',
 };
 
 const es: typeof en = {
@@ -109,7 +110,8 @@ const es: typeof en = {
   leaveTitle: '¿Salir sin guardar?',
   leaveMessage: 'Tus últimos cambios no se pudieron guardar y se perderán. Lo anterior se conserva.',
   leave: 'Salir',
-  draftConflict: 'Un borrador abierto ya tiene algunas de estas partidas. Finalízalo o descártalo primero.',
+  draftConflict:
+    'Un borrador abierto ya tiene algunas de estas partidas, o es otra corrección. Finalízalo o descártalo primero.',
 };
 
 export const capture = { en, es };

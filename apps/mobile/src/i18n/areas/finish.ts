@@ -13,10 +13,6 @@ const en = {
     photos: 'Finish is available once the photos are saved.',
   },
   entered: 'Entered: %{text}',
-  drop: 'Drop entry',
-  dropNamed: 'Drop %{item}',
-  dropTitle: 'Drop this entry?',
-  dropMessage: 'Its value, note and photos are deleted from the phone.',
   leftOut: 'No progress was entered, so its photos and note will not be sent.',
   leftOutTitle: 'Leave out photos or notes?',
   leftOutMessage: {
@@ -26,9 +22,6 @@ const en = {
   finishAnyway: 'Finish without them',
   edit: 'Keep capturing',
   discard: 'Discard draft',
-  discardTitle: 'Discard this draft?',
-  discardMessage: 'Its values, notes and photos are deleted from the phone. This cannot be undone.',
-  discardConfirm: 'Discard',
   lots: {
     title: 'Apply to other houses',
     hint: 'Each house gets a session of its own with these values. Photos and notes are not copied.',
@@ -63,10 +56,6 @@ const es: typeof en = {
     photos: 'Podrás finalizar cuando se guarden las fotos.',
   },
   entered: 'Capturado: %{text}',
-  drop: 'Quitar partida',
-  dropNamed: 'Quitar %{item}',
-  dropTitle: '¿Quitar esta partida?',
-  dropMessage: 'Su avance, su nota y sus fotos se borran del teléfono.',
   leftOut: 'No tiene avance, así que sus fotos y su nota no se enviarán.',
   leftOutTitle: '¿Dejar fuera fotos o notas?',
   leftOutMessage: {
@@ -77,9 +66,6 @@ const es: typeof en = {
   finishAnyway: 'Finalizar sin ellas',
   edit: 'Seguir capturando',
   discard: 'Descartar borrador',
-  discardTitle: '¿Descartar este borrador?',
-  discardMessage: 'Su avance, sus notas y sus fotos se borran del teléfono. No se puede deshacer.',
-  discardConfirm: 'Descartar',
   lots: {
     title: 'Aplicar a otras viviendas',
     hint: 'Cada vivienda recibe su propia sesión con este avance. Las fotos y las notas no se copian.',

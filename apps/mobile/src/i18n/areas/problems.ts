@@ -12,6 +12,7 @@ const en = {
   not_ready: 'This session is a draft again, or was discarded. A draft is sent with Finish.',
   earlier_version_reviewed:
     'An earlier version reached the server and has been reviewed. What it did not cover is kept as a separate session: check it and send it.',
+  later_send_stored: 'The server holds a later version of this session. Discard this copy to see it.',
   lost_by_server: 'The server no longer has this session. Send it again.',
   phone_storage: 'This phone could not read or save its data. Free some space and try again.',
   invalid_credentials: 'Wrong email or password.',
@@ -50,6 +51,8 @@ const es: typeof en = {
   not_ready: 'Esta sesión volvió a ser borrador o se descartó. Un borrador se envía con Finalizar.',
   earlier_version_reviewed:
     'Una versión anterior llegó al servidor y ya fue revisada. Lo que no cubría quedó en una sesión aparte: revísala y envíala.',
+  later_send_stored:
+    'El servidor tiene una versión posterior de esta sesión. Descarta esta copia para verla.',
   lost_by_server: 'El servidor ya no tiene esta sesión. Envíala de nuevo.',
   phone_storage: 'El teléfono no pudo leer o guardar sus datos. Libera espacio y reintenta.',
   invalid_credentials: 'Correo o contraseña incorrectos.',

@@ -16,6 +16,7 @@ import { findDraftToResume } from '@/repositories/captureRepository';
 import { startDraft } from '@/store/sessionActions';
 import type { PassedFix } from '@/types/position';
 import type { ScreenProps } from '@/types/routes';
+import { readDraftAhead } from './useOpenDraft';
 
 export function LocationCheckScreen({ navigation, route }: ScreenProps<'LocationCheck'>) {
   const t = useText();
@@ -33,6 +34,7 @@ export function LocationCheckScreen({ navigation, route }: ScreenProps<'Location
     if (propertyId === undefined && project?.propertyCount)
       return navigation.replace('PropertyPicker', { projectId });
     const draftId = await startDraft({ projectId, propertyId: propertyId ?? null }, fix);
+    if (draftId) await readDraftAhead(draftId);
     if (!navigation.isFocused()) return;
     if (draftId) navigation.replace('Capture', { sessionId: draftId });
     else navigation.goBack();

@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { PhotoNotices } from '@/components/camera/PhotoNotices';
 import { DraftGoneCard } from '@/components/capture/DraftGoneCard';
+import { placeTitle } from '@/components/project/placeTitle';
 import { ReviewEntryCard, type ReviewRow } from '@/components/review/ReviewEntryCard';
 import { ReviewTotalsCard } from '@/components/review/ReviewTotalsCard';
 import { AppText } from '@/components/shared/AppText';
@@ -19,7 +20,6 @@ import { finishObstacle, leftOutEvidence, reviewDraft } from '@/repositories/fin
 import { isUnderWay, usePhotoIntakeStore } from '@/store/photoIntakeStore';
 import { listPadding, spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/routes';
-import { placeTitle } from './placeTitle';
 import { useFlowExit } from './useFlowExit';
 
 export function SessionReviewScreen({ navigation, route }: ScreenProps<'SessionReview'>) {
@@ -109,7 +109,11 @@ export function SessionReviewScreen({ navigation, route }: ScreenProps<'SessionR
             {acceptsCapture(project) && (
               <PillButton kind="quiet" icon="edit-2" label={t('finish.edit')} onPress={keepCapturing} />
             )}
-            <PillButton kind="danger" label={t('finish.discard')} onPress={() => void discard(sessionId)} />
+            <PillButton
+              kind="danger"
+              label={t('finish.discard')}
+              onPress={() => void discard(review.session)}
+            />
           </View>
         }
       />

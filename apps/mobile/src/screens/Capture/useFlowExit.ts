@@ -1,10 +1,12 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { LocalSession } from '@/db/schema';
 import { useText } from '@/i18n/useText';
 import { leftOutEvidence, type DraftReview } from '@/repositories/finishRepository';
 import { askToConfirm } from '@/store/feedbackStore';
 import { dismissIncomingPhotos } from '@/store/photoIntakeStore';
-import { discardSession, finishSessions } from '@/store/sessionActions';
+import { askToDiscard } from '@/store/removalQuestions';
+import { finishSessions } from '@/store/sessionActions';
 import type { RouteParams } from '@/types/routes';
 
 /** Session detail and the last send's screen may be what led here, and are out of date once the flow ends. */
@@ -50,13 +52,9 @@ export function useFlowExit() {
     closeFlow({ name: 'SendProgress', params: { sessionIds } });
   }
 
-  async function discard(sessionId: string) {
-    const question = { title: t('finish.discardTitle'), message: t('finish.discardMessage') };
-    if (!(await askToConfirm({ ...question, confirmLabel: t('finish.discardConfirm'), destructive: true })))
-      return;
-    setBusy(true);
-    if ((await discardSession(sessionId)) === null) setBusy(false);
-    else closeFlow();
+  async function discard(session: LocalSession) {
+    if (await askToDiscard(session, () => setBusy(true))) closeFlow();
+    else setBusy(false);
   }
 
   return { busy, finish, discard };

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { RefreshControl } from 'react-native';
+import { PhotoNotices } from '@/components/camera/PhotoNotices';
 import { AbsentProjectCard } from '@/components/projects/AbsentProjectCard';
 import { ProjectCard } from '@/components/projects/ProjectCard';
 import { SyncCard } from '@/components/projects/SyncCard';
@@ -13,6 +14,8 @@ import { useMinuteTick } from '@/hooks/useMinuteTick';
 import { useText } from '@/i18n/useText';
 import { listLocalProjects } from '@/repositories/projectRepository';
 import { listUnsentSessions } from '@/repositories/sessionRepository';
+import { useAccount } from '@/store/accountStore';
+import { resumeHeldPhotos } from '@/store/photoActions';
 import { useRefreshStore } from '@/store/refreshStore';
 import type { ScreenProps } from '@/types/routes';
 
@@ -29,7 +32,10 @@ export function MyProjectsScreen({ navigation }: ScreenProps<'MyProjects'>) {
   const { data, failed } = useLocalQuery(['projects', 'sessions'], readOverview);
   const refresh = useRefreshStore((state) => state.refresh);
   const [pulled, setPulled] = useState(false);
+  const account = useAccount();
   useMinuteTick();
+  // A database that cannot be read is reported by the list below.
+  useEffect(() => void resumeHeldPhotos(account).catch(() => undefined), [account]);
   const toDownloads = { label: t('downloads.title'), onPress: () => navigation.navigate('DownloadProjects') };
 
   function pull() {
@@ -52,6 +58,7 @@ export function MyProjectsScreen({ navigation }: ScreenProps<'MyProjects'>) {
       }
       refreshControl={<RefreshControl refreshing={pulled} onRefresh={pull} />}
     >
+      <PhotoNotices />
       {!data && <Unread failed={failed} />}
       {data?.projects.length === 0 && (
         <EmptyCard

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
-import { placeOf } from '@/components/sending/placeOf';
+import { placeTitle } from '@/components/project/placeTitle';
 import { SessionEntryCard } from '@/components/sessionDetail/SessionEntryCard';
 import { SessionFactsCard } from '@/components/sessionDetail/SessionFactsCard';
 import { SessionNotice } from '@/components/sessionDetail/SessionNotice';
@@ -17,7 +17,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import { acceptsCapture, readProject } from '@/repositories/budgetRepository';
 import { readWholeSession } from '@/repositories/sessionRepository';
-import { askToConfirm } from '@/store/feedbackStore';
+import { confirmRemoval } from '@/store/removalQuestions';
 import { isUnderWay, useSendStore } from '@/store/sendStore';
 import { dropPhoto } from '@/store/sessionActions';
 import { listPadding, spacing } from '@/theme/tokens';
@@ -65,19 +65,14 @@ export function SessionDetailScreen({ route: { params } }: ScreenProps<'SessionD
   const entries = [...session.entries].sort((a, b) => Number(!a.outdated) - Number(!b.outdated));
 
   async function removePhoto(photoId: string) {
-    const question = {
-      title: t('sessionDetail.dropPhotoTitle'),
-      message: t('sessionDetail.dropPhotoMessage'),
-    };
-    if (!(await askToConfirm({ ...question, confirmLabel: t('sessionDetail.dropPhoto'), destructive: true })))
-      return;
+    if (!(await confirmRemoval('photo'))) return;
     setViewed(null);
     await dropPhoto(photoId);
   }
 
   return (
     <Screen
-      title={placeOf(t, session, project) ?? t('sessionDetail.title')}
+      title={placeTitle(t, data) ?? t('sessionDetail.title')}
       subtitle={project.name}
       scroll={false}
       footer={

@@ -3,9 +3,8 @@ import { ButtonRow } from '@/components/shared/ButtonRow';
 import { PillButton } from '@/components/shared/PillButton';
 import { useText } from '@/i18n/useText';
 import type { WholeSession } from '@/repositories/sessionRepository';
-import { askToConfirm } from '@/store/feedbackStore';
-import { useRefreshStore } from '@/store/refreshStore';
-import { discardSession, returnToDraft } from '@/store/sessionActions';
+import { askToDiscard } from '@/store/removalQuestions';
+import { returnToDraft } from '@/store/sessionActions';
 
 interface Props {
   session: WholeSession;
@@ -16,7 +15,7 @@ interface Props {
 export function UnsentActions({ session, canCapture, underWay }: Props) {
   const t = useText();
   const navigation = useNavigation();
-  const { id, projectId, problem, mayBeOnServer } = session;
+  const { id, projectId, problem } = session;
   const isDraft = session.status === 'draft';
   const send = () =>
     navigation.navigate('SendProgress', { sessionIds: [id], purpose: underWay ? 'watch' : 'sendLater' });
@@ -28,15 +27,7 @@ export function UnsentActions({ session, canCapture, underWay }: Props) {
   }
 
   async function discard() {
-    const confirmed = await askToConfirm({
-      title: t('sessionDetail.discardTitle'),
-      message: mayBeOnServer ? t('sessionDetail.discardMaybeSent') : t('sessionDetail.discardMessage'),
-      confirmLabel: t('sessionDetail.discard'),
-      destructive: true,
-    });
-    if (!confirmed || (await discardSession(id)) === null) return;
-    navigation.goBack();
-    if (mayBeOnServer) void useRefreshStore.getState().refresh();
+    if (await askToDiscard(session)) navigation.goBack();
   }
 
   return (

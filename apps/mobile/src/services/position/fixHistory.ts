@@ -1,4 +1,11 @@
-import { arrivedFresh, EDIT_WINDOW_MS, judgePosition, MAX_FIX_AGE_MS, type Fence } from '@progress/domain';
+import {
+  arrivedFresh,
+  EDIT_WINDOW_MS,
+  judgePosition,
+  MAX_FIX_AGE_MS,
+  type Fence,
+  type Reading,
+} from '@progress/domain';
 import type { JudgedFix, PassedFix, TimedReading } from '@/types/position';
 import { startStopwatch, type Stopwatch } from './stopwatch';
 
@@ -15,7 +22,7 @@ export class FixHistory {
   /** Set by a fix that came after the last passing one. */
   contradiction: 'outside' | 'mocked' | null = null;
 
-  constructor(private readonly fence: Fence) {}
+  constructor(public fence: Fence) {}
 
   /** Returns false for a stale reading, which changes nothing. */
   add({ timestampMs, ...reading }: TimedReading): boolean {
@@ -25,7 +32,19 @@ export class FixHistory {
     if (!fresh) return false;
 
     const isLive = previous !== null && timestampMs > previous;
-    const ageMs = startStopwatch(isLive ? 0 : Math.max(Date.now() - timestampMs, 0));
+    this.judge(reading, startStopwatch(isLive ? 0 : Math.max(Date.now() - timestampMs, 0)));
+    return true;
+  }
+
+  /** Judges the fixes that still count again, so that someone indoors keeps their time if they are still inside. */
+  moveFence(fence: Fence): void {
+    const counting = [this.contradiction ? null : this.lastPass, this.newest];
+    this.fence = fence;
+    this.lastPass = null;
+    for (const earlier of counting) if (earlier) this.judge(earlier.fix, earlier.ageMs);
+  }
+
+  private judge(reading: Reading, ageMs: Stopwatch): void {
     const fix = { ...reading, ...judgePosition(this.fence, reading) };
     this.newest = { fix, ageMs };
     if (fix.verdict === 'pass' && fix.accuracyM !== null) {
@@ -34,7 +53,6 @@ export class FixHistory {
       this.contradiction = null;
     } else if (fix.verdict === 'mocked') this.contradiction = 'mocked';
     else if (fix.showsOutside) this.contradiction = 'outside';
-    return true;
   }
 
   /** After a pause the provider may hand over a cached fix that is later than the last one seen. */

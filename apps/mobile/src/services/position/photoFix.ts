@@ -16,8 +16,9 @@ export function photoFixNow(tracker: SiteTracker): PhotoFix | null {
 }
 
 /** Holds a picture's place while the user steps to a window. */
-export function awaitPhotoFix(tracker: SiteTracker, signal: AbortSignal): Promise<PhotoFix> {
-  const heldMs = startStopwatch();
+export function awaitPhotoFix(tracker: SiteTracker, signal: AbortSignal, alreadyMs = 0): Promise<PhotoFix> {
+  if (signal.aborted) return Promise.resolve({ refusal: 'cancelled' });
+  const heldMs = startStopwatch(alreadyMs);
   return new Promise((resolve) => {
     const conclude = (outcome: PhotoFix | null) => {
       if (!outcome) return;
@@ -26,7 +27,7 @@ export function awaitPhotoFix(tracker: SiteTracker, signal: AbortSignal): Promis
       resolve(outcome);
     };
     const expired = { refusal: 'holdExpired' } as const;
-    const timer = setTimeout(() => conclude(expired), PHOTO_HOLD_MS);
+    const timer = setTimeout(() => conclude(expired), PHOTO_HOLD_MS - alreadyMs);
     // Timers stand still while the phone sleeps, so the time is checked again with each fix.
     const unsubscribe = tracker.subscribe(() =>
       conclude(heldMs() > PHOTO_HOLD_MS ? expired : photoFixNow(tracker)),

@@ -35,6 +35,10 @@ export class SiteTracker {
     return { started, obstacle, fix: history.newestFix, lock };
   }
 
+  get fence(): Fence {
+    return this.history.fence;
+  }
+
   get currentFix() {
     return this.history.currentFix;
   }
@@ -54,6 +58,11 @@ export class SiteTracker {
   subscribe(listener: () => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  moveFence(fence: Fence): void {
+    this.history.moveFence(fence);
+    this.notify();
   }
 
   /** Starts the watch, or starts it anew after a pause or at the user's wish. */

@@ -13,6 +13,7 @@ const factoryState = () => ({
   server: null,
   isConnected: true,
   isRooted: false,
+  uptimeAtStartMs: 3_600_000,
   locationGranted: true,
   position: { ...SITE, accuracyM: 10, mocked: false },
 });

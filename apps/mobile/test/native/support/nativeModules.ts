@@ -53,4 +53,7 @@ export const constants = {
   },
 };
 
-export const integrity = { isRootedExperimentalAsync: async () => device.isRooted };
+export const integrity = {
+  isRootedExperimentalAsync: async () => device.isRooted,
+  getUptimeAsync: async () => device.uptimeAtStartMs + performance.now(),
+};

@@ -2,11 +2,23 @@ import { describe, expect, test } from 'vitest';
 import { finishDrafts, reviewDraft } from '@/repositories/finishRepository';
 import { copyToLots, planLotCopies } from '@/repositories/lotCopyRepository';
 import { copyRejectedSession, DraftConflictError, reopenSession } from '@/repositories/redraftRepository';
+import { listUnsentSessions } from '@/repositories/sessionRepository';
 import { removeSession } from '@/repositories/unsentRepository';
-import { refreshProject } from '@/sync/refreshProject';
+import { downloadProject, refreshProject } from '@/sync/refreshProject';
 import { sendSession } from '@/sync/sendSession';
 import { THREE_ITEMS } from '../../../../server/test/support/scenario';
-import { approve, DOOR, fieldSite, isRecord, PAINT, reject, send, SLAB, withServer } from '../sync/fieldSite';
+import {
+  approve,
+  DOOR,
+  fieldSite,
+  isRecord,
+  PAINT,
+  phoneOf,
+  reject,
+  send,
+  SLAB,
+  withServer,
+} from '../sync/fieldSite';
 import { northOfSite } from './standInPosition';
 
 withServer();
@@ -38,6 +50,26 @@ describe('duplicating a rejected session', () => {
     await finishDrafts(phone, [copy]);
     expect(await sendSession(phone, copy)).toBeNull();
     expect(await stored(copy)).toMatchObject({ photoCount: 2, entries: [{ value: 2.5, note: 'East wing' }] });
+  });
+
+  test('is not done again on a new phone, which learns of the correction from the server', async () => {
+    const site = await fieldSite();
+    const original = await rejected(site, [[SLAB, 2]]);
+    const correction = await copyRejectedSession(site.phone, original);
+    await finishDrafts(site.phone, [correction]);
+    await sendSession(site.phone, correction);
+
+    const newPhone = await phoneOf(site.user);
+    await downloadProject(newPhone, site.project.id);
+    expect(await copyRejectedSession(newPhone, original)).toBe(correction);
+    expect(await listUnsentSessions(newPhone.db)).toEqual([]);
+  });
+
+  test('is not joined with another correction, whose origin the draft would forget', async () => {
+    const site = await fieldSite();
+    const [slab, door] = [await rejected(site, [[SLAB, 2]]), await rejected(site, [[DOOR, 1]])];
+    await copyRejectedSession(site.phone, slab);
+    await expect(copyRejectedSession(site.phone, door)).rejects.toBeInstanceOf(DraftConflictError);
   });
 
   test('checks the values again, and discarding the copy spares the original’s photos', async () => {
@@ -115,7 +147,7 @@ describe('applying a draft to other lots', () => {
 
     const lotIds = [drafted.id, custom.id];
     expect(await planLotCopies(phone.db, sessionId, lotIds)).toMatchObject([
-      { hasDraft: true, values: [] },
+      { hasDraft: true, modelName: expect.any(String), values: [] },
       { values: [{ executedAmount: 300 }], skipped: [{ reason: 'missing' }, { reason: 'missing' }] },
     ]);
     const copies = await copyToLots(phone, sessionId, lotIds, fix);

@@ -71,6 +71,26 @@ describe('editing values', () => {
     expect(tracker.editingPass).not.toBeNull();
   });
 
+  test('goes on indoors when an edited fence still holds the last passing fix, and locks when it does not', async () => {
+    const { tracker, give } = await onSite();
+    await wait(9 * MINUTE);
+    give(20, { accuracyM: 200 });
+    tracker.moveFence({ ...tracker.fence, geofenceRadiusM: 30 });
+    expect(tracker.editingPass).toMatchObject(northOfSite(20));
+    tracker.moveFence({ ...tracker.fence, geofenceRadiusM: 10 });
+    expect(tracker.status.lock).toBe('outside');
+  });
+
+  test('unlocks when the fence is widened to the latest fix, and gains no time by it', async () => {
+    const { tracker, give } = await onSite();
+    give(200);
+    await wait(9 * MINUTE);
+    tracker.moveFence({ ...tracker.fence, geofenceRadiusM: 250 });
+    expect(tracker.editingPass).toMatchObject(northOfSite(200));
+    await wait(MINUTE);
+    expect(tracker.editingPass).toBeNull();
+  });
+
   test('leaves no watch or timer behind when stopped', async () => {
     const { tracker, watchers } = await onSite();
     tracker.stop();
@@ -126,6 +146,13 @@ describe('a photo', () => {
     vi.setSystemTime(Date.now() + 6 * MINUTE);
     give(20);
     expect([await awake, await asleep]).toEqual([{ refusal: 'holdExpired' }, { refusal: 'holdExpired' }]);
+  });
+
+  test('that was held before a restart gets only the rest of its 5 minutes', async () => {
+    const { tracker } = await startedTracker();
+    const held = awaitPhotoFix(tracker, new AbortController().signal, 4 * MINUTE);
+    await wait(MINUTE);
+    expect(await held).toEqual({ refusal: 'holdExpired' });
   });
 
   test('that is held is refused when the next precise fix is outside', async () => {

@@ -3,8 +3,9 @@ import { tmpdir } from 'node:os';
 import { createHttpClient, keepTokensInMemory } from '@progress/api';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { listItems } from '@/repositories/budgetRepository';
-import { attachPhoto, openDraft, saveEntry } from '@/repositories/draftRepository';
+import { openDraft, saveEntry } from '@/repositories/draftRepository';
 import { finishDrafts } from '@/repositories/finishRepository';
+import { attachPhoto, keepPhoto } from '@/repositories/newPhotoRepository';
 import { readWholeSession } from '@/repositories/sessionRepository';
 import { downloadProject } from '@/sync/refreshProject';
 import { startLink } from '../../../../../e2e/support/link';
@@ -77,11 +78,8 @@ export async function fieldSite({ seed = {}, ...phoneOptions }: any = {}) {
       await saveEntry(phone, target, { text: String(value), note });
       for (let count = 0; count < photos; count++) {
         phone.files.disk.set('shot', await jpeg({ bytes: photoBytes }));
-        await attachPhoto(phone, target, {
-          uri: 'shot',
-          source: 'camera',
-          takenAt: new Date().toISOString(),
-        });
+        const shot = { id: randomUUID(), uri: 'shot', source: 'camera', takenAt: new Date().toISOString() };
+        await attachPhoto(phone, target, await keepPhoto(phone, shot));
       }
     }
     return sessionId;

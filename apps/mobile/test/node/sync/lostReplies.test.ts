@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { NetworkError } from '@progress/api';
+import { expect, test, vi } from 'vitest';
 import { reopenSession } from '@/repositories/redraftRepository';
 import { listSessions, listUnsentSessions } from '@/repositories/sessionRepository';
 import { removeSession } from '@/repositories/unsentRepository';
@@ -51,6 +52,21 @@ test('a refresh leaves an edit alone, and sending it overwrites the first versio
   await refresh();
   expect(await storedSessions()).toMatchObject([{ revision: 2 }]);
   expect([(await stored(id)).entries[0].value, (await item(SLAB)).pendingValue]).toEqual([7, 7]);
+});
+
+test('a send that was held up on the link cannot undo the edit that overtook it', async () => {
+  const { phone, project, ready, stored } = await fieldSite();
+  const id = await ready([[SLAB, 5]]);
+  const deliver = phone.client.sendSession;
+  const heldUp = vi.spyOn(phone.client, 'sendSession').mockRejectedValueOnce(new NetworkError('timeout'));
+  await sendSession(phone, id);
+  await reopenSession(phone, id);
+  await ready([[SLAB, 3]]);
+  expect(await sendSession(phone, id)).toBeNull();
+  await refreshProject(phone, project.id);
+
+  await expect(deliver(...heldUp.mock.calls[0])).rejects.toMatchObject({ code: 'later_send_stored' });
+  expect([(await stored(id)).entries[0].value, (await phone.session(id)).attempts]).toEqual([3, 2]);
 });
 
 test.each([0, 1])(
