@@ -33,24 +33,20 @@ const LINE_COLUMNS = [
 ] as const;
 const NOTHING_POSTED: Posted = { previous: 0, period: 0, previousMicros: 0, periodMicros: 0 };
 
-const keyOf = ({ itemId, propertyId, mode, unit }: Identity): string =>
-  `${itemId} ${propertyId} ${mode} ${mode === 'units' ? unit : ''}`;
+const placeOf = ({ itemId, propertyId }: Pick<Identity, 'itemId' | 'propertyId'>) =>
+  `${itemId} ${propertyId}`;
+const keyOf = (item: Identity) => `${placeOf(item)} ${item.mode} ${item.mode === 'units' ? item.unit : ''}`;
 
-/** The dates are in the sums and not in the filter, which leaves the index by item as the one to read. */
+/** The dates are in the sums and not in the filter, which leaves the index of sums as the one to read. */
 function postedSums(db: Database, selection: Selection) {
   const sum = (column: 'amount' | 'valueMicros', { start, end }: Period) =>
     sql<number>`sum(case when ledger.at >= ${start} and ledger.at < ${end} then ledger.${sql.id(column)} else 0 end)`;
   const [before, during] = [{ ...ALL_TIME, end: selection.period.start }, selection.period];
   return wholeLedger(db, selection)
     .select([sum('amount', before).as('previous'), sum('valueMicros', before).as('previousMicros')])
-    .select([sum('amount', during).as('period'), sum('valueMicros', during).as('periodMicros')]);
-}
-
-function sumsByItem(db: Database, selection: Selection): Promise<(Posted & { itemId: string })[]> {
-  const isWholeProject = selection.propertyId === undefined && selection.access.propertyIds === null;
-  // The cast hides the index by item, which SQLite would read whole even for one property.
-  const itemId = isWholeProject ? sql<string>`ledger."itemId"` : sql<string>`cast(ledger."itemId" as text)`;
-  return postedSums(db, selection).select(itemId.as('itemId')).groupBy(itemId).execute();
+    .select([sum('amount', during).as('period'), sum('valueMicros', during).as('periodMicros')])
+    .select(['ledger.propertyId', 'ledger.itemId'])
+    .groupBy(['ledger.propertyId', 'ledger.itemId']);
 }
 
 /** Only a reversed entry can be of another measure or property than its item is now. */
@@ -60,13 +56,13 @@ function reversedSums(db: Database, selection: Selection): Promise<(Identity & P
     .where('reversal.projectId', '=', selection.projectId)
     // Spelt out, so that both engines see that the index of reversals applies.
     .where('reversal.kind', '=', sql.lit('reversal'));
-  const identity = ['ledger.itemId', 'ledger.propertyId', 'entry.mode', 'entry.unit'] as const;
+  const measure = ['entry.mode', 'entry.unit'] as const;
   return postedSums(db, selection)
     .innerJoin('entry', 'entry.id', 'ledger.entryId')
-    .select(identity)
+    .select(measure)
     .where('ledger.itemId', 'in', reversals.select('reversal.itemId'))
     .where('ledger.entryId', 'in', reversals.select('reversal.entryId'))
-    .groupBy(identity)
+    .groupBy(measure)
     .execute();
 }
 
@@ -85,14 +81,14 @@ async function formerRows(db: Database, sums: (Identity & Posted)[]): Promise<Re
 
 /** Every selected item with what the ledger holds of it, in no order. */
 export async function reportRows(db: Database, selection: Selection): Promise<ReportRow[]> {
-  const sums = await sumsByItem(db, selection);
-  const postedByItem = new Map<string, Posted>(sums.map((sum) => [sum.itemId, sum]));
+  const sums = await postedSums(db, selection).execute();
+  const postedByPlace = new Map<string, Posted>(sums.map((sum) => [placeOf(sum), sum]));
   const items = await itemsOf(db, selection, selection.propertyId)
     .select(['item.id as itemId', 'item.propertyId', 'line.mode', 'line.unit', ...LINE_COLUMNS])
     .execute();
   const rows = items.map((item): ReportRow => ({
     item,
-    posted: postedByItem.get(item.itemId) ?? NOTHING_POSTED,
+    posted: postedByPlace.get(placeOf(item)) ?? NOTHING_POSTED,
   }));
 
   const reversed = await reversedSums(db, selection);
@@ -100,7 +96,7 @@ export async function reportRows(db: Database, selection: Selection): Promise<Re
   const current = new Set(items.filter(({ itemId }) => reversedIds.has(itemId)).map(keyOf));
   const former = reversed.filter((sum) => !current.has(keyOf(sum)));
   for (const sum of former) {
-    const posted = postedByItem.get(sum.itemId);
+    const posted = postedByPlace.get(placeOf(sum));
     if (posted) for (const figure of POSTED) posted[figure] -= sum[figure];
   }
   return rows.concat(await formerRows(db, former));

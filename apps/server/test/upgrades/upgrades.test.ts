@@ -1,12 +1,17 @@
 import { sql } from 'kysely';
 import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
+import { writeArchive } from '../../src/backups/archive';
+import { restore } from '../../src/backups/restore';
 import { connect } from '../../src/database/connect';
+import { appliedMigrations } from '../../src/database/migrate';
 import { PASSWORD } from '../accounts/people';
 import { serveCommand } from '../support/commandLine';
 import { approve } from '../support/scenario';
 import { storedRows } from '../support/storedData';
-import { emptyStorage, startServer } from '../support/testServer';
+import { clientFor, emptyStorage, startServer } from '../support/testServer';
 
 const FIXTURES = new URL('fixtures/', import.meta.url);
 
@@ -53,3 +58,30 @@ test.each(readdirSync(FIXTURES))(
     expect((await ana.call('getProject', { params })).executedAmount).toBe(130_000);
   },
 );
+
+test.each(readdirSync(FIXTURES))('a backup made by release %s restores whole', async (fixture) => {
+  const { storage, discard } = await emptyStorage();
+  const [db, server] = [await connect(storage), await startServer()];
+  onTestFinished(() => Promise.all([db.destroy().then(discard), server.close()]));
+  await load(db, fixture, storage);
+  const [rows, migrations] = [await storedRows(db), await appliedMigrations(db)];
+  async function* entries() {
+    yield {
+      name: 'manifest.json',
+      bytes: Buffer.from(JSON.stringify({ createdAt: '2027-01-01', migrations })),
+    };
+    for (const table in rows)
+      yield { name: `rows/${table}/1.json.gz`, bytes: gzipSync(JSON.stringify(rows[table])) };
+  }
+  const file = join(storage.dataDir, 'backup.tar');
+  await writeArchive(file, entries());
+
+  await restore(server, file, { replace: true });
+  const { session, entry, item, ledger } = rows;
+  expect(await storedRows(server.db)).toMatchObject({ session, entry, item, ledger });
+  const params = { projectId: rows.project[0].id };
+  const { token } = await clientFor(server.baseUrl).call('signIn', {
+    body: { email: 'ana@example.test', password: PASSWORD },
+  });
+  expect((await clientFor(server.baseUrl, token).call('getReport', { params })).totals.toDate).toBe(117_500);
+});

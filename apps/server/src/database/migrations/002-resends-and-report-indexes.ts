@@ -12,7 +12,8 @@ drop index ledger_by_item;
 create index ledger_by_time on ledger ("projectId", at, id, amount);
 create index ledger_by_capturer on ledger ("projectId", "capturerId", at, id, amount);
 create index ledger_by_property on ledger ("projectId", "propertyId", at, id, amount);
-create index ledger_by_item on ledger ("projectId", "itemId", at, "propertyId", "capturerId", amount, "valueMicros");
+create index ledger_sums on ledger ("projectId", "propertyId", "itemId", at, "capturerId", amount, "valueMicros");
+create index ledger_by_item on ledger ("projectId", "itemId");
 create index ledger_reversals on ledger ("projectId", "itemId", "entryId") where kind = 'reversal'`;
 
 export async function up(db: Kysely<unknown>): Promise<void> {
