@@ -158,7 +158,7 @@ export interface SessionRow extends Versioned, SessionClaimRow {
   status: StoredStatus;
   revision: number;
   contentHash: string;
-  /** The sender's count at the send that was stored, or 0 if it keeps none. */
+  /** The sender's count at the latest send of this content, or 0 if it keeps none. */
   attempt: number;
   duplicatedFrom: string | null;
   startedAt: Millis;

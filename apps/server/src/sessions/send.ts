@@ -131,6 +131,11 @@ const storedUnder = prepared((db, { id, projectId, userId }: SessionClaimRow) =>
     .where((eb) => eb.and({ 'claim.id': id, 'claim.projectId': projectId, 'claim.userId': userId })),
 );
 
+/** A repeat overtakes whatever was sent before it, just as an edit does. */
+const raiseAttempt = prepared((db, { id, attempt }: Pick<SessionRow, 'id' | 'attempt'>) =>
+  db.updateTable('session').set({ attempt }).where('id', '=', id).where('attempt', '<', attempt),
+);
+
 export function sendSession(call: Call<'sendSession'>, services: Services): Promise<SendReceipt> {
   const { params, body: record, scope, user } = call;
   if (!reachesProperty(scope.access, record.propertyId)) throw new ApiError('not_found');
@@ -141,7 +146,10 @@ export function sendSession(call: Call<'sendSession'>, services: Services): Prom
     const [stored] = await storedUnder(write.trx, claim);
     if (!stored) await claimSession(write.trx, claim);
     if (stored?.status && stored.revision) {
-      if (stored.contentHash === hash) return { status: stored.status, revision: stored.revision };
+      if (stored.contentHash === hash) {
+        await raiseAttempt(write.trx, { id, attempt: record.attempt ?? 0 });
+        return { status: stored.status, revision: stored.revision };
+      }
       if (stored.status !== 'sent') throw new ApiError('session_reviewed');
       if (isOvertakenSend(record.attempt, stored.attempt ?? 0)) throw new ApiError('later_send_stored');
     }

@@ -128,8 +128,9 @@ describe.each(Object.keys(BACKENDS))('%s', (name) => {
     expect(await client.getOwnSessions(office.id, [edited.id])).toMatchObject([
       { revision: 1, entries: [{ value: 3 }] },
     ]);
-    edited.record.attempt = 3;
+    [delayed.record.attempt, edited.record.attempt] = [3, 4];
     expect(await send(edited)).toEqual({ status: 'sent', revision: 1 });
+    await refused(send(delayed), 'later_send_stored');
   });
 
   test('a session keeps the id of the one that it corrects', async () => {
