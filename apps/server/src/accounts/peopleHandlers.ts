@@ -2,14 +2,13 @@ import { ApiError } from '@progress/api';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../database/tables';
 import type { Handlers } from '../http/handler';
+import { byDisplayName } from '../projects/ordering';
 import type { Services } from '../services';
 import { writeAccounts } from './accountsLock';
 import { issueLink } from './links';
 import { hashPassword } from './passwords';
 import { revokeAccess } from './tokens';
 import { insertUser, toAccount, userById } from './users';
-
-const byName = new Intl.Collator().compare;
 
 const originOf = (request: FastifyRequest, { publicUrl }: Services) =>
   publicUrl ?? `${request.protocol}://${request.host}`;
@@ -29,7 +28,7 @@ async function hasOtherAdmin(db: Database, userId: string): Promise<boolean> {
 export const peopleHandlers = {
   listAccounts: async (_call, { db }) => {
     const users = await db.selectFrom('user').selectAll().orderBy('email').execute();
-    return users.map(toAccount).sort((one, other) => byName(one.displayName, other.displayName));
+    return byDisplayName(users).map(toAccount);
   },
 
   createAccount: async ({ body: { password, isAdmin, ...names }, request }, services) => {

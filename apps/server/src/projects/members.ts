@@ -1,10 +1,9 @@
 import { ApiError, type Membership } from '@progress/api';
-import { foldText, may, type Audience, type MemberRole } from '@progress/domain';
+import { type Audience, type MemberRole } from '@progress/domain';
 import type { Database, MembershipRow, UserRow } from '../database/tables';
-import type { Call, ProjectScope } from '../http/handler';
-import { sortedBy } from './ordering';
+import type { Call } from '../http/handler';
+import { byDisplayName } from './ordering';
 import type { ProjectWrite } from './projectLock';
-import { withinReach } from './propertyReach';
 import { requireProperties } from './propertyRows';
 
 const toMembership = (row: MembershipRow & Pick<UserRow, 'email' | 'displayName'>): Membership => ({
@@ -26,7 +25,7 @@ export async function listMembers(db: Database, projectId: string): Promise<Memb
     .select(['user.email', 'user.displayName'])
     .where('membership.projectId', '=', projectId)
     .execute();
-  return sortedBy(rows, (row) => foldText(row.displayName)).map(toMembership);
+  return byDisplayName(rows).map(toMembership);
 }
 
 export async function setMember(
@@ -75,30 +74,4 @@ export async function dropFromLimits({ trx, project }: ProjectWrite, propertyId:
       .where('userId', '=', userId)
       .execute();
   }
-}
-
-export async function listCapturers(db: Database, { projectId, access }: ProjectScope, callerId: string) {
-  const people = await db
-    .selectFrom('user')
-    .select(['user.id', 'user.displayName'])
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('session')
-          .select('session.id')
-          .where('session.projectId', '=', projectId)
-          .whereRef('session.userId', '=', 'user.id')
-          .where(withinReach('session.propertyId', access))
-          .$if(!may(access, 'seeAllSessions'), (sessions) =>
-            sessions.where((eb) =>
-              eb.or([
-                eb('session.status', '=', 'approved'),
-                may(access, 'capture') ? eb('session.userId', '=', callerId) : eb.lit(false),
-              ]),
-            ),
-          ),
-      ),
-    )
-    .execute();
-  return sortedBy(people, (person) => foldText(person.displayName));
 }

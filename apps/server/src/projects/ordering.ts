@@ -1,3 +1,5 @@
+import { foldText } from '@progress/domain';
+
 export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
 
 /** Sorts here rather than in SQL, where the order of text depends on the engine and its locale. */
@@ -7,6 +9,9 @@ export function sortedBy<Row>(rows: readonly Row[], keyOf: (row: Row) => string)
     .sort((a, b) => compareText(a.key, b.key))
     .map(({ row }) => row);
 }
+
+export const byDisplayName = <Person extends { displayName: string }>(people: readonly Person[]): Person[] =>
+  sortedBy(people, ({ displayName }) => foldText(displayName));
 
 /** Groups come in the order of their first rows. */
 export function groupBy<Row, Key>(rows: Iterable<Row>, keyOf: (row: Row) => Key): Map<Key, Row[]> {

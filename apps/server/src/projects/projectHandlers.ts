@@ -1,6 +1,7 @@
 import { ApiError } from '@progress/api';
 import type { Handlers } from '../http/handler';
-import { listCapturers, listMembers, removeMember, setMember } from './members';
+import { listCapturers, listReviewedCapturers } from './capturers';
+import { listMembers, removeMember, setMember } from './members';
 import { writeOpenProject } from './openProject';
 import { sortedBy } from './ordering';
 import { writeProject } from './projectLock';
@@ -42,6 +43,8 @@ export const projectHandlers = {
     writeProject(services, scope.projectId, (write) => removeMember(write, params.userId)),
 
   listCapturers: ({ scope, user }, { db }) => listCapturers(db, scope, user.id),
+
+  listReviewedCapturers: ({ user }, { db }) => listReviewedCapturers(db, user),
 
   listProperties: async ({ scope }, { db }) => {
     const rows = await liveProperties(db, scope.projectId)

@@ -64,6 +64,7 @@ export const VALID_REQUESTS = {
   }),
   removeMember: (world) => ({ params: { ...world.params, ...ofViewer(world) } }),
   listCapturers: ofProject,
+  listReviewedCapturers: nothing,
   listProperties: ofProject,
   addProperties: ({ params }) => ({ params, body: [{ code: 'NEW-15', description: '' }] }),
   changeProperty: ({ params, lot }) => ({

@@ -46,6 +46,7 @@ const RULES = {
   ...each(['getBundle', 'listLedger', 'listExecutedDays', 'getReport', 'listTimeline'], ALL_MEMBERS),
   ...each(['getItem', 'getItemHistory', 'getSession', 'getPhoto'], MEMBERS_OF_THE_LOT),
   ...each(['getOwnSessions', 'uploadPhoto', 'sendSession'], CAPTURERS),
+  listReviewedCapturers: SIGNED_IN,
   exportTrail: REVIEWERS,
   reviewSession: { ...REVIEWERS, ...HIDDEN_WHILE_WAITING },
   reverseSession: { ...REVIEWERS, buyer: 404 },

@@ -110,6 +110,27 @@ test('a viewer learns only of capturers whose work is approved', async () => {
   expect(await namesFor(office.admin)).toEqual(['Carla', 'Walter']);
 });
 
+test('a reviewer learns of the capturers of every project that they review, and of no other', async () => {
+  const [first, second, watched] = [await office.open(), await office.open(), await office.open()];
+  const rita = await first.member('Rita', 'viewer', { canReview: true });
+  await second.join(rita, 'viewer', { canReview: true });
+  await watched.join(rita, 'viewer');
+  const senders = [];
+  for (const [site, name] of [
+    [first, 'Zoe'],
+    [second, 'Álvaro'],
+    [watched, 'Mario'],
+  ]) {
+    senders.push(await site.member(name, 'capturer'));
+    await send(senders.at(-1), site, [[site.items[0], 1]]);
+  }
+  const namesFor = async (user) =>
+    (await user.call('listReviewedCapturers', {})).map((row) => row.displayName);
+  expect(await namesFor(rita)).toEqual(['Álvaro', 'Zoe']);
+  expect(await namesFor(senders[0])).toEqual([]);
+  expect(await namesFor(office.admin)).toEqual(expect.arrayContaining(['Álvaro', 'Mario', 'Zoe']));
+});
+
 test("another project's ids are not found, wherever a request names them", async () => {
   const site = await office.open({
     lots: ['A-1'],

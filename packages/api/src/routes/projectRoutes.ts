@@ -65,6 +65,13 @@ export const projectRoutes = defineRoutes({
     access: see,
     reply: z.array(schema.person),
   },
+  listReviewedCapturers: {
+    method: 'GET',
+    path: '/capturers',
+    summary: 'Who has sent sessions in any project that the caller reviews',
+    access: 'signedIn',
+    reply: z.array(schema.person),
+  },
   listProperties: {
     method: 'GET',
     path: '/projects/:projectId/properties',
