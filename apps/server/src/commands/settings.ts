@@ -43,14 +43,14 @@ export const OPTIONS = {
     ).default(4000),
   host: () =>
     setting('--host <address>', 'HOST', 'address to listen on', anyText, 'an address').default('127.0.0.1'),
-  dataDir: (fallback = 'data') =>
+  dataDir: () =>
     setting(
       '--data-dir <folder>',
       'DATA_DIR',
       'folder for photos and the SQLite database',
       anyText.transform((folder) => resolve(folder)),
       'a folder',
-    ).default(resolve(fallback), `./${fallback}`),
+    ).default(resolve('data'), './data'),
   // Checked on connecting, because a refusal here would print the password in it.
   databaseUrl: () =>
     setting(
