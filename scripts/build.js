@@ -1,10 +1,21 @@
 // Usage: node scripts/build.js [server] [web] [phone]. With no part named it builds all, into DIST_DIR.
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import { join, resolve } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { npm, ROOT, unlessFresh } from './workspace.js';
 
 const DIST = resolve(ROOT, process.env.DIST_DIR ?? 'dist');
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/build.js', 'packages/'];
+// Loading their hundreds of files one by one would delay every job's start.
+const BUNDLED = ['hucre', 'kysely', 'zod'];
 
 async function buildServer() {
   const { build } = await import('esbuild');
@@ -20,7 +31,7 @@ async function buildServer() {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    external: Object.keys(dependencies),
+    external: Object.keys(dependencies).filter((name) => !BUNDLED.includes(name)),
     // Bundled CommonJS libraries require Node's own modules.
     banner: { js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);" },
     logLevel: 'warning',
@@ -38,6 +49,16 @@ async function buildWeb() {
     logLevel: 'warn',
     build: { outDir: join(DIST, 'web'), emptyOutDir: true },
   });
+  // The server sends these copies as they are, and so compresses nothing for each visitor.
+  const assets = join(DIST, 'web/assets');
+  for (const file of readdirSync(assets).map((name) => join(assets, name))) {
+    const bytes = readFileSync(file);
+    writeFileSync(
+      `${file}.br`,
+      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }),
+    );
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  }
 }
 
 function buildPhone() {

@@ -14,9 +14,11 @@ async function serveBuild(app: FastifyInstance, folder: string, prefix: string):
       await scope.register(fastifyStatic, {
         root,
         cacheControl: false,
+        preCompressed: true,
         setHeaders: (response, path) => {
           const isHashed = HASHED_FILE.test(path.slice(root.length));
           response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+          response.setHeader('Vary', 'Accept-Encoding');
         },
       });
       scope.setNotFoundHandler((request, reply) => {
