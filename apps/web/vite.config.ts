@@ -4,6 +4,6 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   root: import.meta.dirname,
   plugins: [react()],
-  build: { emptyOutDir: true, reportCompressedSize: false, chunkSizeWarningLimit: 1000 },
+  build: { emptyOutDir: true, reportCompressedSize: false, chunkSizeWarningLimit: 1500 },
   server: { proxy: { '/api': 'http://127.0.0.1:4000' } },
 });

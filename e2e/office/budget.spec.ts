@@ -22,7 +22,7 @@ test('a house model is written once and reaches its lots', async ({ page, site }
   await createProject(page, { name: 'Los Pinos', type: 'Housing development' });
   await addLots(page, 'A-001', 'A-120');
   await addLots(page, 'B-1', 'B-3');
-  await expect(button(page, 'All · 123')).toBeVisible();
+  await expect(page.getByText('All · 123')).toBeVisible();
   await addModel(page, 'Cedar');
   await addItem(page, { description: 'Slab', quantity: '10', unit: 'm3', price: '100' });
   await applyModel(page, 'A-');

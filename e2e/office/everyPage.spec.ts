@@ -5,7 +5,21 @@ import { approve, expect, send, test, THREE_ITEMS } from '../support/fixtures';
 
 const MARKUP = '=1+1 <b>x</b>';
 
-test.use({ reducedMotion: 'reduce' });
+test.use({ reducedMotion: 'reduce', hasTouch: true });
+
+/** Controls too small for a thumb, or whose words are cut. */
+const crampedControls = (page) =>
+  page
+    .locator('button:visible, .pill-link, .mantine-Input-input:visible')
+    .evaluateAll((controls) =>
+      controls
+        .filter(
+          (control) =>
+            control.offsetHeight < 48 ||
+            (control.tagName === 'BUTTON' && control.scrollWidth > control.offsetWidth),
+        )
+        .map((control) => control.textContent || control.ariaLabel || control.outerHTML),
+    );
 
 test('every page passes axe, fits a phone, keeps markup as text and asks no other host', async ({
   page,
@@ -39,6 +53,7 @@ test('every page passes axe, fits a phone, keeps markup as text and asks no othe
       .toEqual([]);
     expect.soft(await page.locator('b', { hasText: /^x$/ }).count(), name).toBe(0);
     expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), name).toBe(360);
+    expect.soft(await crampedControls(page), name).toEqual([]);
   }
   async function open(address, ...dialogButtons) {
     await page.goto(address, { waitUntil: 'networkidle' });
@@ -78,4 +93,18 @@ test('every page passes axe, fits a phone, keeps markup as text and asks no othe
 
   expect([...origins]).toEqual([site.url]);
   expect(crashes).toEqual([]);
+});
+
+test('the script comes compressed as each visitor accepts, and is kept for good', async ({ request }) => {
+  const [script] = /\/assets\/[\w-]+\.js/.exec(await (await request.get('/')).text());
+  for (const encoding of ['br', 'gzip']) {
+    const response = await request.get(script, { headers: { 'Accept-Encoding': encoding } });
+    expect(response.headers()).toMatchObject({
+      'content-encoding': encoding,
+      'content-type': expect.stringContaining('javascript'),
+      'cache-control': expect.stringContaining('immutable'),
+      vary: expect.stringMatching(/accept-encoding/i),
+    });
+    expect(await response.text()).toContain('Construction Progress');
+  }
 });

@@ -15,6 +15,8 @@ test('sign-in returns to the address asked for, and a password can be changed', 
   await button(page, 'Account').click();
   await page.getByRole('menuitem', { name: 'Sign out' }).click();
   await signInToOffice(page, { ...site.admin, password: 'another long password' });
+  await expect(page.getByRole('heading', { name: 'Projects', level: 1 })).toBeVisible();
+  await page.goto('/account');
   await page.getByText('Español').click();
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Cuenta' })).toBeVisible();

@@ -92,7 +92,7 @@ test('projects are searched, archived and totalled by currency', async ({ page, 
   await saveDialog(page, 'Archive project');
   await page.goto('/');
   await expect(row(page, 'USD')).toContainText('$3,500.00');
-  await button(page, 'Archived · 1').click();
+  await page.getByText('Archived · 1').click();
   await expect(page.getByRole('article')).toContainText('Roble');
 });
 
@@ -115,5 +115,5 @@ test('sections are pasted, refused when repeated, renamed and removed', async ({
   await button(page, 'Remove T2').click();
   await saveDialog(page, 'Remove');
   await expect(row(page, 'North')).toContainText('km 0+000 to 2+000');
-  await expect(button(page, 'All · 1')).toBeVisible();
+  await expect(page.getByText('All · 1', { exact: true })).toBeVisible();
 });

@@ -68,7 +68,7 @@ test('a supervisor sees progress by lot and chapter, and which lots have not mov
   await page.clock.setFixedTime(Date.now() + 15 * 86_400_000);
   await visitAs(page, reviewer, `/projects/${project.id}`);
   await expect(firstSection(page)).toHaveAccessibleName('By lot');
-  await page.getByText('Not moved in two weeks · 1').click();
+  await page.getByText('Stalled · 1').click();
   const lots = firstSection(page).getByRole('link', { name: /^A-/ });
   await expect(lots).toHaveText([/A-2.*Not moved since.*20%/]);
   await lots.click();

@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { choose, dialog } from '../steps/office';
 import { downloadReport, figure, visitAs } from '../steps/review';
 import { approve, expect, reverse, send, test, THREE_ITEMS } from '../support/fixtures';
 import { openWhole, seedTeam, WITH_PHOTO } from './team';
@@ -58,6 +59,25 @@ test('the ledger, the report and its workbook agree after a reversal and a new p
   ]);
   await page.getByLabel('To', { exact: true }).fill('2998-01-01');
   await expect(page.getByText('The end is before the start.')).toBeVisible();
+});
+
+test("the chart's total follows the filters, and a download that fails says why", async ({ page, site }) => {
+  const { project, capturer, reviewer } = await seedTeam(site, { lots: ['A-1', 'A-2'] });
+  for (const [place, lot] of project.properties.entries()) {
+    await approve(reviewer, await send(capturer, project, [[(await project.itemsOf(lot))[0], place + 2]]));
+  }
+
+  await visitAs(page, reviewer, `/projects/${project.id}/executed?from=2020-01-01`);
+  const total = figure(page, 'Executed under these filters');
+  await expect(total).toContainText('$250.00');
+  await choose(page, 'Lot', 'A-2');
+  await expect(total).toContainText('$150.00');
+  await page.getByLabel('To', { exact: true }).fill('2020-12-31');
+  await expect(total).toHaveCount(0);
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Export audit trail' }).click();
+  await expect(dialog(page)).toContainText('The server cannot be reached');
 });
 
 test('a long report is paged on screen and whole on paper, with its annex', async ({ page, site }) => {

@@ -32,6 +32,9 @@ test('the queue spans projects, oldest first, and its filters survive a reload',
   await expect(queueRows(page)).toHaveCount(3);
   await page.getByRole('radiogroup', { name: 'Status' }).getByText('Rejected').click();
   await expect(queueRows(page)).toHaveText([/Casa Roble.*Rejected/]);
+  // He has no session in the list on screen.
+  await choose(page, 'Captured by', 'Mario Paz');
+  await expect(page.getByText('No session matches these filters')).toBeVisible();
 });
 
 test('approving many leaves out the flagged and explains each refusal', async ({ page, site }) => {

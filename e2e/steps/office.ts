@@ -94,7 +94,7 @@ export async function inviteMember(page, { name, email, role = 'Capturer', revie
   await field(dialog(page), 'Email').fill(email);
   await button(page, 'Create link').click();
   const address = await field(page, 'One-time link').inputValue();
-  await button(dialog(page), 'Close').click();
+  await button(dialog(page), 'Continue').click();
   await page.getByRole('radio', { name: role }).check();
   await page.getByRole('checkbox', { name: 'May review' }).setChecked(reviews);
   await saveDialog(page);

@@ -56,10 +56,10 @@ export const rejectOnPage = (page, reason) => decideWithReason(page, 'Reject', '
 export const reverseOnPage = (page, reason) =>
   decideWithReason(page, 'Reverse approval', 'Reverse approval', reason, 'Reversed');
 
-/** Follows a download link. Gives the file's name and the rows of all its sheets. */
-export async function downloadWorkbook(page, linkName) {
+/** Presses a download button. Gives the file's name and the rows of all its sheets. */
+export async function downloadWorkbook(page, label) {
   const started = page.waitForEvent('download');
-  await page.getByRole('link', { name: linkName }).click();
+  await button(page, label).click();
   const download = await started;
   const { Sheets } = read(await readFile(await download.path()));
   const rows = Object.values(Sheets).flatMap((sheet) => utils.sheet_to_json<any[]>(sheet, { header: 1 }));

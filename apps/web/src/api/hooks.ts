@@ -1,12 +1,14 @@
 import type { RouteInput, RouteName, RouteReply } from '@progress/api';
 import {
   keepPreviousData,
+  queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import { callRoute } from './callRoute';
+import { queryCache } from './queryCache';
 
 interface ReadOptions {
   enabled?: boolean;
@@ -14,14 +16,23 @@ interface ReadOptions {
   keepPrevious?: boolean;
 }
 
+const routeQuery = <Name extends RouteName>(name: Name, input: RouteInput<Name>) =>
+  queryOptions<RouteReply<Name>>({
+    queryKey: [name, input],
+    queryFn: ({ signal }) => callRoute(name, input, { signal }),
+  });
+
+export function preloadRoute<Name extends RouteName>(name: Name, input: RouteInput<Name>): void {
+  void queryCache.prefetchQuery(routeQuery(name, input));
+}
+
 export function useRouteQuery<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
   { enabled, keepPrevious }: ReadOptions = {},
 ) {
-  return useQuery<RouteReply<Name>>({
-    queryKey: [name, input],
-    queryFn: ({ signal }) => callRoute(name, input, { signal }),
+  return useQuery({
+    ...routeQuery(name, input),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

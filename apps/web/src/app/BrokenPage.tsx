@@ -8,7 +8,12 @@ export function BrokenPage() {
   const t = useText();
   return (
     <Container component="main" size="sm" py={64}>
-      <EmptyCard icon={AlertTriangle} title={t('errors.unexpected')}>
+      <EmptyCard
+        order={1}
+        icon={AlertTriangle}
+        title={t('errors.pageNotLoaded')}
+        hint={t('errors.pageNotLoadedHint')}
+      >
         <Button onClick={() => location.reload()}>{t('common.reload')}</Button>
       </EmptyCard>
     </Container>

@@ -7,7 +7,7 @@ import { useText } from '../i18n';
 export function NoSuchPage() {
   const t = useText();
   return (
-    <EmptyCard icon={Compass} title={t('common.noPage')} hint={t('common.noPageHint')}>
+    <EmptyCard order={1} icon={Compass} title={t('common.noPage')} hint={t('common.noPageHint')}>
       <Button component={Link} to="/">
         {t('common.backToProjects')}
       </Button>

@@ -6,7 +6,9 @@ import { NavLink, Outlet, useLocation, useParams } from 'react-router';
 import { useRouteQuery } from '../api/hooks';
 import { isRefusal } from '../api/queryCache';
 import { Loaded } from '../components/Loaded';
+import { dotted } from '../components/labels';
 import { useText } from '../i18n';
+import { NextStep } from './NextStep';
 import { ProjectContext } from './context';
 import { NoSuchPage } from './NoSuchPage';
 
@@ -69,9 +71,12 @@ export function ProjectLayout() {
               {project.archived && <Badge color="yellow">{t('common.archived')}</Badge>}
             </Group>
             <Text c="dimmed" size="sm" mb="md">
-              {[t(`terms.projectType.${project.type}`), project.address].filter(Boolean).join(' · ')}
+              {dotted(t(`terms.projectType.${project.type}`), project.address)}
             </Text>
             <ProjectTabs project={project} />
+            {may(project, 'manage') && !project.archived && !project.lastProgressAt && (
+              <NextStep project={project} />
+            )}
           </div>
           <Outlet />
         </ProjectContext>

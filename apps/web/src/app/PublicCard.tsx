@@ -9,7 +9,7 @@ export function PublicCard({ children }: { children: ReactNode }) {
     <Center component="main" mih="100dvh" p="md">
       <Stack w="100%" maw={420} gap="lg" align="center">
         <Brand />
-        <Card w="100%" padding="xl">
+        <Card w="100%" p={{ base: 'lg', xs: 'xl' }}>
           <Stack>{children}</Stack>
         </Card>
         <LanguageSwitch />

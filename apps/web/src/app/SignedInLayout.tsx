@@ -1,7 +1,9 @@
 import { Container, Stack } from '@mantine/core';
 import { Navigate, Outlet, ScrollRestoration, useLocation } from 'react-router';
 import { useSignedInQuery } from '../api/signedIn';
-import { Loaded } from '../components/Loaded';
+import { ErrorAlert } from '../components/ErrorAlert';
+import { Waiting } from '../components/Loaded';
+import { PublicCard } from './PublicCard';
 import { UserContext } from './context';
 import { TopBar } from './TopBar';
 
@@ -10,10 +12,11 @@ export function SignedInLayout() {
   const { pathname, search } = useLocation();
   if (signedIn.data === null) return <Navigate to="/sign-in" replace state={{ from: pathname + search }} />;
   if (signedIn.data === undefined) {
+    if (!signedIn.error) return <Waiting />;
     return (
-      <Container component="main" py="xl">
-        <Loaded query={signedIn}>{() => null}</Loaded>
-      </Container>
+      <PublicCard>
+        <ErrorAlert error={signedIn.error} onRetry={signedIn.refetch} />
+      </PublicCard>
     );
   }
   return (

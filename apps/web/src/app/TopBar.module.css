@@ -7,6 +7,12 @@
 }
 
 @media (width < 40em) {
+  .bar {
+    column-gap: 0;
+  }
+  .bar > :first-child {
+    flex: 1 1 0;
+  }
   .links {
     order: 1;
     width: 100%;

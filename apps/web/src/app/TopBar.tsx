@@ -1,22 +1,28 @@
-import { may } from '@progress/domain';
 import { ActionIcon, Group, Menu } from '@mantine/core';
 import { LogOut, Settings, User } from 'react-feather';
-import { Link, NavLink } from 'react-router';
-import { useRouteMutation, useRouteQuery } from '../api/hooks';
+import { Link, NavLink, useNavigate } from 'react-router';
+import { useRouteMutation } from '../api/hooks';
 import { switchUser } from '../api/signedIn';
 import { ErrorAlert } from '../components/ErrorAlert';
 import { useText } from '../i18n';
 import { Brand } from './Brand';
 import { useUser } from './context';
 import classes from './TopBar.module.css';
+import { useOwnProjects } from './useOwnProjects';
 
 export function TopBar() {
   const t = useText();
   const user = useUser();
-  const { data: projects = [] } = useRouteQuery('listProjects', {});
-  const reviews = user.isAdmin || projects.some((project) => may(project, 'review'));
-  const captures = projects.some((project) => may(project, 'capture'));
-  const signOut = useRouteMutation('signOut', { refresh: false, onSuccess: () => switchUser(null) });
+  const { reviews, captures } = useOwnProjects();
+  const navigate = useNavigate();
+  const signOut = useRouteMutation('signOut', {
+    refresh: false,
+    onSuccess: () => {
+      switchUser(null);
+      // Whoever signs in next starts from their projects, and not from this person's page.
+      void navigate('/sign-in', { flushSync: true });
+    },
+  });
 
   return (
     <div className="no-print">

@@ -1,52 +1,75 @@
 import type { ComponentType } from 'react';
-import { createBrowserRouter, type RouteObject } from 'react-router';
+import { createBrowserRouter, type Params, type RouteObject } from 'react-router';
+import { preloadRoute } from '../api/hooks';
+import { preloadSignedIn } from '../api/signedIn';
 import { Waiting } from '../components/Loaded';
+import BudgetPage from '../pages/budget/BudgetPage';
+import ExecutedPage from '../pages/executed/ExecutedPage';
+import ItemHistoryPage from '../pages/itemHistory/ItemHistoryPage';
+import OverviewPage from '../pages/overview/OverviewPage';
+import PhotosPage from '../pages/photos/PhotosPage';
+import ProjectsPage from '../pages/projects/ProjectsPage';
+import PropertiesPage from '../pages/properties/PropertiesPage';
+import ReportPage from '../pages/report/ReportPage';
+import ReviewQueuePage from '../pages/reviewQueue/ReviewQueuePage';
+import SessionPage from '../pages/session/SessionPage';
+import SignInPage from '../pages/signIn/SignInPage';
 import { AdminOnly } from './AdminOnly';
 import { BrokenPage } from './BrokenPage';
 import { NoSuchPage } from './NoSuchPage';
 import { ProjectLayout } from './ProjectLayout';
 import { SignedInLayout } from './SignedInLayout';
 
-/** Each page is a script of its own, loaded when first opened. */
-const page = (path: string, load: () => Promise<{ default: ComponentType }>): RouteObject => ({
-  ...(path ? { path } : { index: true }),
+/** The everyday pages come in the first script. Each of the others is loaded when first opened. */
+const occasional = (path: string, load: () => Promise<{ default: ComponentType }>): RouteObject => ({
+  path,
   lazy: async () => ({ Component: (await load()).default }),
 });
 
+/** Starts a route's request without waiting for it, or for the layouts around it to be drawn. */
+const preloading = (start: (params: Params) => void) => ({
+  loader: ({ params }: { params: Params }) => start(params),
+  shouldRevalidate: () => false,
+});
+
 const publicPages: RouteObject[] = [
-  page('sign-in', () => import('../pages/signIn/SignInPage')),
-  page('welcome', () => import('../pages/welcome/WelcomePage')),
-  page('demo', () => import('../pages/demo/DemoPage')),
+  { path: 'sign-in', Component: SignInPage },
+  occasional('welcome', () => import('../pages/welcome/WelcomePage')),
+  occasional('demo', () => import('../pages/demo/DemoPage')),
 ];
 
 const signedInPages: RouteObject[] = [
-  page('', () => import('../pages/projects/ProjectsPage')),
-  page('review', () => import('../pages/reviewQueue/ReviewQueuePage')),
-  page('sessions/:sessionId', () => import('../pages/session/SessionPage')),
-  page('account', () => import('../pages/account/AccountPage')),
+  { index: true, Component: ProjectsPage },
+  { path: 'review', Component: ReviewQueuePage },
+  {
+    path: 'sessions/:sessionId',
+    Component: SessionPage,
+    ...preloading(({ sessionId = '' }) => preloadRoute('getSession', { params: { sessionId } })),
+  },
+  occasional('account', () => import('../pages/account/AccountPage')),
 ];
 
 const adminPages: RouteObject[] = [
-  page('projects/new', () => import('../pages/projectForm/NewProjectPage')),
-  page('people', () => import('../pages/people/PeoplePage')),
+  occasional('projects/new', () => import('../pages/projectForm/NewProjectPage')),
+  occasional('people', () => import('../pages/people/PeoplePage')),
 ];
 
 const projectPages: RouteObject[] = [
-  page('budget', () => import('../pages/budget/BudgetPage')),
-  page('properties', () => import('../pages/properties/PropertiesPage')),
-  page('', () => import('../pages/overview/OverviewPage')),
-  page('photos', () => import('../pages/photos/PhotosPage')),
-  page('items/:itemId', () => import('../pages/itemHistory/ItemHistoryPage')),
-  page('executed', () => import('../pages/executed/ExecutedPage')),
-  page('report', () => import('../pages/report/ReportPage')),
+  { index: true, Component: OverviewPage },
+  { path: 'budget', Component: BudgetPage },
+  { path: 'properties', Component: PropertiesPage },
+  { path: 'photos', Component: PhotosPage },
+  { path: 'items/:itemId', Component: ItemHistoryPage },
+  { path: 'executed', Component: ExecutedPage },
+  { path: 'report', Component: ReportPage },
 ];
 
 const projectAdminPages: RouteObject[] = [
-  page('models', () => import('../pages/models/ModelsPage')),
-  page('models/:modelId', () => import('../pages/models/ModelPage')),
-  page('members', () => import('../pages/members/MembersPage')),
-  page('settings', () => import('../pages/projectForm/ProjectSettingsPage')),
-  page('budget/import', () => import('../pages/import/BudgetImportPage')),
+  occasional('models', () => import('../pages/models/ModelsPage')),
+  occasional('models/:modelId', () => import('../pages/models/ModelPage')),
+  occasional('members', () => import('../pages/members/MembersPage')),
+  occasional('settings', () => import('../pages/projectForm/ProjectSettingsPage')),
+  occasional('budget/import', () => import('../pages/import/BudgetImportPage')),
 ];
 
 export const router = createBrowserRouter([
@@ -57,12 +80,17 @@ export const router = createBrowserRouter([
       ...publicPages,
       {
         Component: SignedInLayout,
+        ...preloading(() => {
+          preloadSignedIn();
+          preloadRoute('listProjects', {});
+        }),
         children: [
           ...signedInPages,
           { Component: AdminOnly, children: adminPages },
           {
             path: 'projects/:projectId',
             Component: ProjectLayout,
+            ...preloading(({ projectId = '' }) => preloadRoute('getProject', { params: { projectId } })),
             children: [...projectPages, { Component: AdminOnly, children: projectAdminPages }],
           },
           { path: '*', Component: NoSuchPage },

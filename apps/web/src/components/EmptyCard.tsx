@@ -6,18 +6,22 @@ interface Props {
   icon: Icon;
   title: string;
   hint?: string;
+  /** 1 where the card is the whole page. */
+  order?: 1 | 2;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyCard({ icon: Glyph, title, hint, children }: Props) {
+export function EmptyCard({ icon: Glyph, title, hint, order = 2, children }: Props) {
   return (
     <Card py={48}>
       <Stack align="center" gap="xs" ta="center">
         <ThemeIcon color="indigo" variant="light" size={56} radius="xl">
           <Glyph aria-hidden />
         </ThemeIcon>
-        <Title order={2}>{title}</Title>
+        <Title order={order} size="h2">
+          {title}
+        </Title>
         {hint && (
           <Text c="dimmed" maw={460}>
             {hint}

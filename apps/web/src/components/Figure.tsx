@@ -14,7 +14,7 @@ export function Figure({ label, large, children }: Props) {
       <Text c="dimmed" size="xs" aria-hidden>
         {label}
       </Text>
-      <Text fw={large ? 700 : 600} fz={large ? { base: 22, sm: 26 } : 'md'} lh={1.3}>
+      <Text className={large ? 'headline' : undefined} fw={large ? undefined : 600} lh={1.3}>
         {children}
       </Text>
     </div>

@@ -34,7 +34,7 @@ export function Dialog({ title, onClose, size = 'md', children }: DialogProps) {
       closeOnEscape={!edited}
       onInput={() => setEdited(true)}
       closeButtonProps={{ 'aria-label': t('common.close'), radius: 'xl' }}
-      styles={{ title: { fontSize: 20, fontWeight: 600, lineHeight: 1.3 } }}
+      styles={{ title: { fontSize: '1.25rem', fontWeight: 600, lineHeight: 1.3 } }}
     >
       {children}
     </Modal>

@@ -6,7 +6,7 @@ export function ProgressBar({ progress }: { progress: number }) {
   const t = useText();
   const format = useFormat();
   return (
-    <Group gap="xs" wrap="nowrap" miw={120}>
+    <Group gap="xs" wrap="nowrap" miw="120px">
       <Progress
         flex={1}
         value={progress * 100}

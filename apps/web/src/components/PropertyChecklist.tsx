@@ -50,7 +50,7 @@ export function PropertyChecklist({ properties, value, onChange, noteOf, error }
         </Text>
       </Group>
       <Paper withBorder p="sm" mah={240} style={{ overflowY: 'auto' }}>
-        <SimpleGrid cols={{ base: 2, xs: 4 }} spacing="sm">
+        <SimpleGrid minColWidth="min(100%, 7rem)" spacing="sm">
           {found.slice(0, BOXES_SHOWN).map((property) => (
             <Checkbox
               key={property.id}

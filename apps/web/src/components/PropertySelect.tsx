@@ -1,9 +1,10 @@
 import { GENERAL_WORKS, type Project } from '@progress/api';
 import { propertyKind } from '@progress/domain';
-import { Select, type SelectProps } from '@mantine/core';
+import { type SelectProps } from '@mantine/core';
 import { useMemo } from 'react';
 import { useRouteQuery } from '../api/hooks';
 import { useText } from '../i18n';
+import { FilterSelect } from './filters/FilterSelect';
 
 interface Props extends Omit<SelectProps, 'data'> {
   project: Project;
@@ -30,14 +31,9 @@ export function PropertySelect({ project, withGeneral = false, ...select }: Prop
   );
   if (!enabled) return null;
   return (
-    <Select
+    <FilterSelect
       label={t(`terms.property.${propertyKind(project.type)}`)}
       placeholder={t('terms.wholeProject')}
-      nothingFoundMessage={t('common.noMatches')}
-      clearButtonProps={{ 'aria-label': t('common.clear') }}
-      searchable
-      clearable
-      limit={100}
       data={options}
       {...select}
     />

@@ -1,13 +1,13 @@
 import { drawSite, type Fence, type LatLng } from '@progress/domain';
 import { useElementSize } from '@mantine/hooks';
 import { useFormat, useText } from '../i18n';
+import { SiteMark, type MarkKind } from './SiteMark';
 
 export interface SiteMarker extends LatLng {
   label: string;
   /** Drawn as a faint circle, to scale. */
   accuracyM?: number;
-  /** A colour of the theme. */
-  color?: 'ink' | 'green' | 'yellow' | 'red';
+  kind: MarkKind;
 }
 
 interface Props {
@@ -65,22 +65,9 @@ export function SiteDrawing({ fence, markers = [], height = 280 }: Props) {
           const r = accuracyM * drawing.pixelsPerMetre;
           return <circle key={index} cx={x} cy={y} r={r} fill="none" stroke={INK} strokeOpacity={0.3} />;
         })}
-        {markers.map((marker, index) => {
-          const { x, y } = drawing.place(marker);
-          return (
-            <circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={6}
-              fill={`var(--mantine-color-${marker.color ?? 'ink'}-6)`}
-              stroke="white"
-              strokeWidth={2}
-            >
-              <title>{marker.label}</title>
-            </circle>
-          );
-        })}
+        {markers.map((marker, index) => (
+          <SiteMark key={index} kind={marker.kind} label={marker.label} {...drawing.place(marker)} />
+        ))}
         <g fill={INK} fontSize={12}>
           <path d={`M12 ${height - 16}v4h${scaleBar.px}v-4`} fill="none" stroke={INK} />
           <text x={12} y={height - 20}>

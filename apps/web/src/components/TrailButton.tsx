@@ -1,9 +1,8 @@
 import type { Project } from '@progress/api';
 import { may } from '@progress/domain';
-import { Button } from '@mantine/core';
-import { Download } from 'react-feather';
 import { routeAddress } from '../api/callRoute';
 import { useLanguage, useText } from '../i18n';
+import { DownloadButton } from './DownloadButton';
 import type { Selection } from './filters/selection';
 
 /** Draws nothing for someone who may not see positions. */
@@ -15,16 +14,5 @@ export function TrailButton({ project, selection }: { project: Project; selectio
     params: { projectId: project.id },
     query: { ...selection, language },
   });
-  return (
-    <Button
-      component="a"
-      href={address}
-      download
-      variant="default"
-      w="fit-content"
-      leftSection={<Download size={16} aria-hidden />}
-    >
-      {t('ledger.exportTrail')}
-    </Button>
-  );
+  return <DownloadButton label={t('ledger.exportTrail')} address={address} />;
 }

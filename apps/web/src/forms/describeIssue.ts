@@ -13,14 +13,14 @@ export function complain(context: z.RefinementCtx, complaint: Complaint, field?:
   return z.NEVER;
 }
 
+export const describeAmbiguous = (typed: string, t: Translate): string =>
+  t('common.field.ambiguous', { typed, whole: typed.replace(/[.,]/, ''), decimal: `${typed}0` });
+
 function describeCustom({ params, input }: z.core.$ZodIssueCustom, t: Translate): string {
   const { problem, text, values } = (params ?? {}) as Partial<Complaint> & { problem?: string };
   if (text) return t(text, values);
   if (problem === 'notANumber') return t('common.field.notANumber');
-  if (problem === 'ambiguous') {
-    const typed = String(input).trim();
-    return t('common.field.ambiguous', { typed, whole: typed.replace(/[.,]/, ''), decimal: `${typed}0` });
-  }
+  if (problem === 'ambiguous') return describeAmbiguous(String(input).trim(), t);
   return typeof input === 'number' && !hasAllowedDecimals(input)
     ? t('common.field.decimals', { limit: LIMITS.decimalPlaces })
     : t('common.field.invalid');

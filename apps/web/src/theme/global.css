@@ -1,4 +1,5 @@
 body {
+  --field-edge: #8a8a98;
   min-height: 100dvh;
   background: linear-gradient(#dae5f3, #eaecf8 55%, #ebd8d6) fixed;
 }
@@ -6,34 +7,34 @@ body {
 h1,
 h2,
 h3,
-p {
+p,
+label,
+.mantine-Alert-message {
   overflow-wrap: anywhere;
 }
 
-/* A money or quantity cell. */
-.figure.figure {
-  text-align: right;
-  white-space: nowrap;
+/* A headline amount, which gives way to a narrow window before it breaks. */
+.headline.headline {
+  font-size: clamp(1rem, 0.5rem + 4.2vw, 1.625rem);
+  font-weight: 700;
 }
 
-/* A row's buttons stay in reach while its table scrolls sideways. */
-.row-actions.row-actions {
-  position: sticky;
-  right: 0;
-  padding-inline: 4px;
-  background: var(--mantine-color-white);
-  white-space: nowrap;
+/* Fields side by side, as many as fit. */
+.fields {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, max(10rem, 23%)), 1fr));
+  gap: var(--mantine-spacing-sm);
 }
 
-@media (width < 48em) {
-  .row-actions {
-    box-shadow: inset 1px 0 var(--mantine-color-gray-3);
-  }
+/* Figures side by side. One that is too long takes a line of its own, and is not broken. */
+.figures {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--mantine-spacing-sm);
 }
-
-/* A fixed value, such as a project's currency, must still be readable. */
-.mantine-Input-input:disabled {
-  opacity: 1;
+.figures > * {
+  flex: 1 0 7.5rem;
+  min-width: fit-content;
 }
 
 .pill-link {

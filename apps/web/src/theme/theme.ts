@@ -32,11 +32,13 @@ export const theme = createTheme({
   fontSizes: { xs: '0.8125rem', sm: '0.875rem', md: '0.9375rem' },
   headings: {
     sizes: {
-      h1: { fontSize: 'clamp(1.5rem, 6vw, 1.875rem)', fontWeight: '700', lineHeight: '1.2' },
+      h1: { fontSize: 'clamp(1.25rem, 0.75rem + 3.4vw, 1.875rem)', fontWeight: '700', lineHeight: '1.2' },
       h2: { fontSize: '1.25rem', fontWeight: '600', lineHeight: '1.3' },
       h3: { fontSize: '1rem', fontWeight: '600', lineHeight: '1.4' },
     },
   },
+  // In pixels, so that large text gets the room and the margins do not.
+  spacing: { xs: '10px', sm: '12px', md: '16px', lg: '20px', xl: '32px' },
   radius: { xs: '4px', sm: '8px', md: '12px', lg: '20px', xl: '999px' },
   defaultRadius: 'md',
   shadows: { sm: '0 8px 32px rgb(20 20 31 / 6%)' },
@@ -46,7 +48,7 @@ export const theme = createTheme({
     ActionIcon: { defaultProps: { variant: 'subtle', radius: 'xl', size: 'lg' } },
     Anchor: { defaultProps: { c: 'indigo' } },
     Badge: {
-      defaultProps: { variant: 'light', tt: 'none', fw: 600, fz: 'xs', size: 'lg', miw: 'max-content' },
+      defaultProps: { variant: 'light', tt: 'none', fw: 600, fz: 'xs', size: 'lg' },
     },
     Button: { defaultProps: { radius: 'xl' } },
     Card: { defaultProps: { radius: 'lg', shadow: 'sm', padding: 'lg' } },

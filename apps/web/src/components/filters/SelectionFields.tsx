@@ -1,5 +1,4 @@
 import type { Project } from '@progress/api';
-import { SimpleGrid } from '@mantine/core';
 import { useText } from '../../i18n';
 import { PropertySelect } from '../PropertySelect';
 import { CapturerSelect } from './CapturerSelect';
@@ -17,7 +16,7 @@ interface Props {
 export function SelectionFields({ project, selection, onChange, withCapturer }: Props) {
   const t = useText();
   return (
-    <SimpleGrid cols={{ base: 2, sm: 4 }} spacing="sm">
+    <div className="fields">
       <DateField
         label={t('review.filter.from')}
         value={selection.from ?? ''}
@@ -41,6 +40,6 @@ export function SelectionFields({ project, selection, onChange, withCapturer }: 
           onChange={(userId) => onChange({ userId })}
         />
       )}
-    </SimpleGrid>
+    </div>
   );
 }

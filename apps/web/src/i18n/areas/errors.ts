@@ -57,6 +57,8 @@ export const errors = defineArea(
       too_many_uploads: 'Too many photos are waiting for their session.',
       file_unreadable: 'The file could not be read. Save it again as .xlsx or .csv.',
       file_too_complex: 'The file is too large or complex to read. Split it into smaller files.',
+      report_too_large:
+        'Too many lines for one file. Choose a property, or only the lines that moved in a shorter period.',
       too_large: 'That is too large to send. Split it into smaller parts.',
       unsupported_type: 'That kind of content is not supported.',
       too_many_requests: 'Too many attempts. Wait a few minutes and try again.',
@@ -123,6 +125,8 @@ export const errors = defineArea(
       too_many_uploads: 'Hay demasiadas fotos a la espera de su sesión.',
       file_unreadable: 'No se pudo leer el archivo. Guárdalo de nuevo como .xlsx o .csv.',
       file_too_complex: 'El archivo es demasiado grande o complejo. Divídelo en archivos más pequeños.',
+      report_too_large:
+        'Son demasiadas partidas para un archivo. Elige una propiedad, o solo las que tuvieron movimiento en un periodo más corto.',
       too_large: 'Es demasiado grande para enviarlo. Divídelo en partes más pequeñas.',
       unsupported_type: 'Ese tipo de contenido no se admite.',
       too_many_requests: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',

@@ -13,6 +13,7 @@ export const models = defineArea(
     perLot: 'Each lot',
     removeHint: 'Its items are removed too. A model that some lot uses cannot be removed.',
     apply: 'Apply to lots',
+    unapplied: 'No lot has this model yet, so its items are not in the budget. Choose Apply to lots.',
     lotsOf: 'Lots of %{name}',
     gaining: { one: '1 lot gets this model.', other: '%{count} lots get this model.' },
     replaced: { one: '1 of them leaves another model.', other: '%{count} of them leave another model.' },
@@ -30,6 +31,8 @@ export const models = defineArea(
     perLot: 'Por lote',
     removeHint: 'Sus partidas también se eliminan. No se puede eliminar un modelo que algún lote use.',
     apply: 'Aplicar a lotes',
+    unapplied:
+      'Ningún lote tiene aún este modelo, así que sus partidas no están en el presupuesto. Elige Aplicar a lotes.',
     lotsOf: 'Lotes de %{name}',
     gaining: { one: '1 lote recibe este modelo.', other: '%{count} lotes reciben este modelo.' },
     replaced: { one: '1 de ellos deja otro modelo.', other: '%{count} de ellos dejan otro modelo.' },

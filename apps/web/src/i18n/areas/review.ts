@@ -7,6 +7,7 @@ export const review = defineArea(
     capturerNote: "Capturer's note",
     reviewerNote: "Reviewer's note",
     wouldExecute: 'Would execute',
+    corrects: 'Open the rejected session that this one corrects',
     status: {
       sent: 'Awaiting review',
       approved: 'Approved',
@@ -158,6 +159,7 @@ export const review = defineArea(
     capturerNote: 'Nota de campo',
     reviewerNote: 'Nota de revisión',
     wouldExecute: 'Ejecutaría',
+    corrects: 'Ver la sesión rechazada que esta corrige',
     status: {
       sent: 'En revisión',
       approved: 'Aprobada',
@@ -173,7 +175,7 @@ export const review = defineArea(
     times: { started: 'Iniciada', finished: 'Finalizada', received: 'Recibida' },
     filter: {
       project: 'Obra',
-      allProjects: 'Todas las obras',
+      allProjects: 'Todas',
       anyone: 'Cualquiera',
       status: 'Estado',
       statuses: { sent: 'En revisión', approved: 'Aprobadas', rejected: 'Rechazadas', all: 'Todas' },

@@ -1,6 +1,6 @@
 import { GENERAL_WORKS } from '@progress/api';
 import { chapterTree, may, type ChapterBranch } from '@progress/domain';
-import { Button, Card, Group, Select } from '@mantine/core';
+import { Button, Card, Group } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { useMemo, useState } from 'react';
 import { List, Plus } from 'react-feather';
@@ -9,6 +9,7 @@ import { useRouteQuery } from '../../api/hooks';
 import { useProject } from '../../app/context';
 import { BudgetFigures } from '../../components/BudgetFigures';
 import { EmptyCard } from '../../components/EmptyCard';
+import { FilterSelect } from '../../components/filters/FilterSelect';
 import { useAddressFilters } from '../../components/filters/useAddressFilters';
 import { PageHeader } from '../../components/PageHeader';
 import { PropertySelect } from '../../components/PropertySelect';
@@ -81,19 +82,13 @@ export default function BudgetPage() {
               project={project}
               withGeneral
               flex="1 1 140px"
-              maw={240}
               value={propertyId ?? null}
               onChange={(value) => filterBy({ property: value })}
             />
-            <Select
+            <FilterSelect
               label={t('terms.chapter')}
               placeholder={t('budget.everyChapter')}
               flex="2 1 180px"
-              searchable
-              clearable
-              clearButtonProps={{ 'aria-label': t('common.clear') }}
-              nothingFoundMessage={t('common.noMatches')}
-              limit={100}
               data={[...new Set([...branches.map((branch) => branch.chapter), chapter ?? ''])].filter(
                 Boolean,
               )}

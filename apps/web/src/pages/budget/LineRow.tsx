@@ -4,6 +4,7 @@ import { Link } from 'react-router';
 import { useProject } from '../../app/context';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RowActions } from '../../components/RowActions';
+import { dotted, itemAddress } from '../../components/labels';
 import { useFormat, useText } from '../../i18n';
 import { isItem, isLocked, shortName, type ShownLine } from './shownLine';
 
@@ -38,10 +39,10 @@ export function LineRow({ line, selected, onSelect, onEdit, onRemove }: Props) {
           />
         </Table.Td>
       )}
-      <Table.Td>
+      <Table.Td className="row-name">
         <Text size="sm" lineClamp={3} title={line.description}>
           {item ? (
-            <Anchor component={Link} to={`/projects/${project.id}/items/${item.id}`} inherit fw={500}>
+            <Anchor component={Link} to={itemAddress(project.id, item.id)} inherit fw={500}>
               {line.description}
             </Anchor>
           ) : (
@@ -49,22 +50,26 @@ export function LineRow({ line, selected, onSelect, onEdit, onRemove }: Props) {
           )}
         </Text>
         <Text size="xs" c="dimmed">
-          {[line.code, place, t(`terms.mode.${line.mode}`)].filter(Boolean).join(' · ')}
-        </Text>
-        <Text size="xs" fw={600} hiddenFrom="sm">
-          {format.money(line.amount, currency)}
-          {item && ` · ${format.percent(item.approvedProgress)}`}
+          {dotted(line.code, place, t(`terms.mode.${line.mode}`))}
         </Text>
       </Table.Td>
-      <Table.Td className="figure">{measured ? format.quantity(line.quantity, line.unit) : '–'}</Table.Td>
-      <Table.Td className="figure">{measured ? format.unitPrice(line.unitPrice, currency) : '–'}</Table.Td>
-      <Table.Td className="figure">{format.money(line.amount, currency)}</Table.Td>
+      <Table.Td data-label={t('terms.quantity')} data-blank={!measured || undefined} className="figure">
+        {measured ? format.quantity(line.quantity, line.unit) : '–'}
+      </Table.Td>
+      <Table.Td data-label={t('terms.unitPrice')} data-blank={!measured || undefined} className="figure">
+        {measured ? format.unitPrice(line.unitPrice, currency) : '–'}
+      </Table.Td>
+      <Table.Td data-label={t('terms.amount')} className="figure">
+        {format.money(line.amount, currency)}
+      </Table.Td>
       {item && (
         <>
-          <Table.Td>
+          <Table.Td data-label={t('terms.progress')}>
             <ProgressBar progress={item.approvedProgress} />
           </Table.Td>
-          <Table.Td className="figure">{format.money(item.executedAmount, currency)}</Table.Td>
+          <Table.Td data-label={t('terms.executed')} className="figure">
+            {format.money(item.executedAmount, currency)}
+          </Table.Td>
         </>
       )}
       {manages && <RowActions name={name} onEdit={onEdit} onRemove={onRemove} />}

@@ -25,7 +25,7 @@ export function LineTable({ lines, isSelected, onSelect, onEdit, onRemove }: Pro
   const columns = 4 + (withProgress ? 2 : 0) + (manages ? 2 : 0);
 
   return (
-    <TableCard label={t('budget.items')} minWidth={withProgress ? 980 : 720}>
+    <TableCard stacked label={t('budget.items')} minWidth={withProgress ? 980 : 720}>
       <Table.Thead>
         <Table.Tr>
           {manages && (

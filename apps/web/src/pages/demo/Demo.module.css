@@ -18,5 +18,6 @@
 
 .desk {
   flex: 1 1 340px;
+  min-width: 0;
   max-width: 860px;
 }

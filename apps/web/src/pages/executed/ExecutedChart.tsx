@@ -10,30 +10,31 @@ import { useFormat, useText } from '../../i18n';
 function dailyTotals(days: ExecutedDay[]) {
   const [first, last] = [days.at(0), days.at(-1)];
   if (!first || !last) return [];
-  const totals = new Map(days.map(({ date, toDate }) => [date, toDate]));
+  const amounts = new Map(days.map(({ date, amount }) => [date, amount]));
   let toDate = 0;
   return eachDayOfInterval({ start: addDays(parseISO(first.date), -1), end: parseISO(last.date) }).map(
     (day) => {
       const date = formatISO(day, { representation: 'date' });
-      toDate = totals.get(date) ?? toDate;
+      toDate += amounts.get(date) ?? 0;
       return { date, toDate };
     },
   );
 }
 
-export function ExecutedChart({ days }: { days: ExecutedDay[] }) {
+export default function ExecutedChart({ days, height }: { days: ExecutedDay[]; height: number }) {
   const t = useText();
   const format = useFormat();
   const { currency } = useProject();
-  if (days.length === 0) return null;
+
   const compact = new Intl.NumberFormat(navigator.language, {
     notation: 'compact',
     maximumSignificantDigits: 3,
   });
   return (
     <AreaChart
-      h={260}
+      h={`${height}px`}
       data={dailyTotals(days).map(({ date, toDate }) => ({ day: format.date(date), toDate }))}
+      mt="sm"
       dataKey="day"
       series={[{ name: 'toDate', label: t('ledger.toDate'), color: 'indigo.6' }]}
       curveType="linear"
@@ -43,7 +44,7 @@ export function ExecutedChart({ days }: { days: ExecutedDay[] }) {
       valueFormatter={(amount) => format.money(amount, currency)}
       xAxisProps={{ minTickGap: 48 }}
       yAxisProps={{
-        width: 56,
+        width: 'auto',
         tickFormatter: (amount: number) => compact.format(toMajorUnits(amount, currency)),
       }}
       areaChartProps={{ title: t('ledger.chart') }}

@@ -1,6 +1,6 @@
 import { Card, Group, Stack, Text, Title } from '@mantine/core';
 import { BookOpen } from 'react-feather';
-import { useRoutePages, useRouteQuery } from '../../api/hooks';
+import { useRoutePages } from '../../api/hooks';
 import { useProject } from '../../app/context';
 import { BudgetFigures } from '../../components/BudgetFigures';
 import { EmptyCard } from '../../components/EmptyCard';
@@ -13,7 +13,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { ShowMore } from '../../components/ShowMore';
 import { TrailButton } from '../../components/TrailButton';
 import { useText } from '../../i18n';
-import { ExecutedChart } from './ExecutedChart';
+import { ExecutedOverTime } from './ExecutedOverTime';
 import { LedgerTable } from './LedgerTable';
 
 export default function ExecutedPage() {
@@ -22,7 +22,7 @@ export default function ExecutedPage() {
   const params = { projectId: project.id };
   const [selection, changeSelection] = useAddressFilters(SELECTION_FILTERS);
   const valid = !isBackwards(selection);
-  const days = useRouteQuery('listExecutedDays', { params });
+
   const ledger = useRoutePages(
     'listLedger',
     { params, query: selectionQuery(selection) },
@@ -40,7 +40,6 @@ export default function ExecutedPage() {
             currency={project.currency}
           />
           <ProgressBar progress={project.progress} />
-          <Loaded query={days}>{(loaded) => <ExecutedChart days={loaded} />}</Loaded>
         </Stack>
       </Card>
       <Card>
@@ -55,6 +54,7 @@ export default function ExecutedPage() {
             {valid && <TrailButton project={project} selection={selectionQuery(selection)} />}
           </Group>
           <SelectionFields project={project} selection={selection} onChange={changeSelection} withCapturer />
+          {valid && <ExecutedOverTime selection={selectionQuery(selection)} narrowed={narrowed} />}
         </Stack>
       </Card>
       {valid && (

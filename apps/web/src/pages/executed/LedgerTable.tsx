@@ -16,7 +16,7 @@ function Movement({ row }: { row: LedgerRow }) {
   const sign = row.value > 0 && row.mode !== 'binary' ? '+' : '';
   return (
     <Table.Tr style={{ verticalAlign: 'baseline' }}>
-      <Table.Td>
+      <Table.Td className="row-name">
         <Anchor
           component={Link}
           to={itemAddress(projectId, row.itemId)}
@@ -39,21 +39,21 @@ function Movement({ row }: { row: LedgerRow }) {
           {row.value !== 0 && sign + format.itemValue(row, row.value)}
         </Text>
       </Table.Td>
-      <Table.Td pl="xl" maw={280}>
+      <Table.Td data-label={t('ledger.movement')} pl={{ sm: 'xl' }} w={{ sm: 280 }}>
         <Badge color={COLOURS[row.kind]}>{t(`ledger.kind.${row.kind}`)}</Badge>
         <Text size="xs" c="dimmed" lineClamp={3}>
           {row.note}
         </Text>
       </Table.Td>
-      <Table.Td>
-        <Text size="sm" style={{ whiteSpace: 'nowrap' }}>
+      <Table.Td data-label={t('ledger.recorded')}>
+        <Text size="sm" miw={{ sm: 'max-content' }}>
           {when}
         </Text>
         <Text size="xs" c="dimmed">
           {row.actorName}
         </Text>
       </Table.Td>
-      <Table.Td>
+      <Table.Td data-label={t('ledger.session')}>
         {row.sessionId ? (
           <Anchor component={Link} to={`/sessions/${row.sessionId}`} size="sm" fw={600}>
             {t('ledger.sessionOf', { name: row.capturerName })}
@@ -69,14 +69,14 @@ function Movement({ row }: { row: LedgerRow }) {
 export function LedgerTable({ rows }: { rows: LedgerRow[] }) {
   const t = useText();
   return (
-    <TableCard label={t('ledger.title')} minWidth={820}>
+    <TableCard stacked label={t('ledger.title')} minWidth={820}>
       <Table.Thead>
         <Table.Tr>
           <Table.Th>{t('terms.item')}</Table.Th>
           <Table.Th className="figure">{t('terms.executed')}</Table.Th>
           <Table.Th pl="xl">{t('ledger.movement')}</Table.Th>
           <Table.Th>{t('ledger.recorded')}</Table.Th>
-          <Table.Th>{t('ledger.session')}</Table.Th>
+          <Table.Th miw={180}>{t('ledger.session')}</Table.Th>
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>

@@ -16,7 +16,7 @@ export function MemberTable({ members, onEdit, onRemove }: Props) {
   const t = useText();
   const kind = propertyKind(useProject().type);
   return (
-    <TableCard label={t('common.tab.members')} minWidth={720}>
+    <TableCard stacked label={t('common.tab.members')} minWidth={720}>
       <Table.Thead>
         <Table.Tr>
           <Table.Th>{t('people.person')}</Table.Th>
@@ -29,7 +29,7 @@ export function MemberTable({ members, onEdit, onRemove }: Props) {
       <Table.Tbody>
         {members.map((member) => (
           <Table.Tr key={member.userId}>
-            <Table.Td>
+            <Table.Td className="row-name">
               <Text size="sm" fw={600}>
                 {member.displayName}
               </Text>
@@ -37,7 +37,7 @@ export function MemberTable({ members, onEdit, onRemove }: Props) {
                 {member.email}
               </Text>
             </Table.Td>
-            <Table.Td>
+            <Table.Td data-label={t('members.role')}>
               <Group gap={4}>
                 <Badge color={member.role === 'capturer' ? 'indigo' : 'ink'}>
                   {t(`members.roles.${member.role}`)}
@@ -45,8 +45,10 @@ export function MemberTable({ members, onEdit, onRemove }: Props) {
                 {member.canReview && <Badge color="green">{t('members.reviewer')}</Badge>}
               </Group>
             </Table.Td>
-            <Table.Td>{t(`members.audiences.${member.audience}`)}</Table.Td>
-            <Table.Td>
+            <Table.Td data-label={t('members.audience')}>
+              {t(`members.audiences.${member.audience}`)}
+            </Table.Td>
+            <Table.Td data-label={t('members.reach')}>
               {member.propertyIds
                 ? t(`terms.propertyCount.${kind}`, { count: member.propertyIds.length })
                 : t('terms.wholeProject')}

@@ -1,4 +1,4 @@
-import { Button } from '@mantine/core';
+import { Alert, Button } from '@mantine/core';
 import { useState } from 'react';
 import { List, Plus } from 'react-feather';
 import { Link, useParams } from 'react-router';
@@ -9,6 +9,7 @@ import { ErrorAlert } from '../../components/ErrorAlert';
 import { Loaded } from '../../components/Loaded';
 import { PageHeader } from '../../components/PageHeader';
 import { Paged } from '../../components/Pager';
+import { dotted } from '../../components/labels';
 import { useFormat, useText } from '../../i18n';
 import { BudgetLines } from '../budget/BudgetLines';
 import { NewLineDialog } from '../budget/NewLineDialog';
@@ -32,11 +33,11 @@ export default function ModelPage() {
         <PageHeader
           order={2}
           title={model.name}
-          hint={[
+          hint={dotted(
             t('terms.itemCount', { count: model.lineCount }),
             `${t('models.perLot')}: ${format.money(model.amount, currency)}`,
             t('terms.propertyCount.lot', { count: model.lotCount }),
-          ].join(' · ')}
+          )}
         >
           <Button variant="default" disabled={!lots.data} onClick={() => setTask('apply')}>
             {t('models.apply')}
@@ -52,6 +53,11 @@ export default function ModelPage() {
             {t('budget.add')}
           </Button>
         </PageHeader>
+      )}
+      {model && model.lineCount > 0 && model.lotCount === 0 && (
+        <Alert role="note" color="yellow">
+          {t('models.unapplied')}
+        </Alert>
       )}
       {!lines.error && (
         <ErrorAlert

@@ -27,7 +27,7 @@ export default function ModelsPage() {
   const close = () => setTask(null);
 
   const table = (models: HouseModel[]) => (
-    <TableCard label={t('common.tab.models')}>
+    <TableCard stacked label={t('common.tab.models')}>
       <Table.Thead>
         <Table.Tr>
           <Table.Th>{t('models.model')}</Table.Th>
@@ -41,15 +41,23 @@ export default function ModelsPage() {
       <Table.Tbody>
         {models.map((model) => (
           <Table.Tr key={model.id}>
-            <Table.Td>
+            <Table.Td className="row-name">
               <Anchor component={Link} to={model.id} size="sm" fw={600}>
                 {model.name}
               </Anchor>
             </Table.Td>
-            <Table.Td className="figure">{format.number(model.lineCount)}</Table.Td>
-            <Table.Td className="figure">{format.money(model.amount, currency)}</Table.Td>
-            <Table.Td className="figure">{format.number(model.lotCount)}</Table.Td>
-            <Table.Td className="figure">{format.money(model.amount * model.lotCount, currency)}</Table.Td>
+            <Table.Td data-label={t('budget.items')} className="figure">
+              {format.number(model.lineCount)}
+            </Table.Td>
+            <Table.Td data-label={t('models.perLot')} className="figure">
+              {format.money(model.amount, currency)}
+            </Table.Td>
+            <Table.Td data-label={t('terms.properties.lot')} className="figure">
+              {format.number(model.lotCount)}
+            </Table.Td>
+            <Table.Td data-label={t('terms.budget')} className="figure">
+              {format.money(model.amount * model.lotCount, currency)}
+            </Table.Td>
             <RowActions
               name={model.name}
               onEdit={() => setTask({ kind: 'rename', model })}

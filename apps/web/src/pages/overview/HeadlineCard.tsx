@@ -1,8 +1,7 @@
 import type { Property } from '@progress/api';
-import { budgetProgress, may, propertyKind } from '@progress/domain';
+import { budgetProgress, propertyKind } from '@progress/domain';
 import { Button, Card, Flex, Stack, Text, Title } from '@mantine/core';
 import { ArrowLeft } from 'react-feather';
-import { Link } from 'react-router';
 import { useProject } from '../../app/context';
 import { BudgetFigures } from '../../components/BudgetFigures';
 import { dotted } from '../../components/labels';
@@ -56,11 +55,6 @@ export function HeadlineCard({ property, onWiden }: Props) {
               onClick={onWiden}
             >
               {t('terms.wholeProject')}
-            </Button>
-          )}
-          {project.itemCount === 0 && may(project, 'manage') && (
-            <Button component={Link} to={`/projects/${project.id}/budget`} w="fit-content">
-              {t('progress.addBudget')}
             </Button>
           )}
         </Stack>

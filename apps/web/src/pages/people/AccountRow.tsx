@@ -1,5 +1,5 @@
 import type { Account } from '@progress/api';
-import { ActionIcon, Badge, Box, Group, Table, Text, Tooltip } from '@mantine/core';
+import { ActionIcon, Badge, Group, Table, Text, Tooltip } from '@mantine/core';
 import { Edit2, Key } from 'react-feather';
 import { useText } from '../../i18n';
 
@@ -15,26 +15,22 @@ export function AccountRow({ account, onEdit, onNewLink }: Props) {
   const t = useText();
   const { displayName: name, active, hasPassword } = account;
   const standing = !active ? 'deactivated' : hasPassword ? 'active' : 'invited';
-  const badges = (
-    <Group gap={4}>
-      <Badge color={STANDING_COLOURS[standing]}>{t(`people.standing.${standing}`)}</Badge>
-      {account.isAdmin && <Badge color="indigo">{t('people.admin')}</Badge>}
-    </Group>
-  );
   return (
     <Table.Tr>
-      <Table.Td>
+      <Table.Td className="row-name">
         <Text size="sm" fw={600}>
           {name}
         </Text>
         <Text size="xs" c="dimmed">
           {account.email}
         </Text>
-        <Box hiddenFrom="xs" mt={4}>
-          {badges}
-        </Box>
       </Table.Td>
-      <Table.Td visibleFrom="xs">{badges}</Table.Td>
+      <Table.Td data-label="">
+        <Group gap={4}>
+          <Badge color={STANDING_COLOURS[standing]}>{t(`people.standing.${standing}`)}</Badge>
+          {account.isAdmin && <Badge color="indigo">{t('people.admin')}</Badge>}
+        </Group>
+      </Table.Td>
       <Table.Td className="row-actions" ta="right">
         {active && (
           <Tooltip label={t('people.newLink')}>

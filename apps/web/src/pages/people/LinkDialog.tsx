@@ -30,6 +30,9 @@ export function LinkDialog({ name, link, linkExpiresAt, onClose }: IssuedLink & 
             )}
           </CopyButton>
         )}
+        <Button variant="default" onClick={onClose}>
+          {t('common.continue')}
+        </Button>
       </Stack>
     </Dialog>
   );

@@ -28,11 +28,11 @@ export default function PeoplePage() {
   const matches = searchMatcher(search);
 
   const table = (accounts: Account[]) => (
-    <TableCard label={t('common.nav.people')} minWidth={280}>
+    <TableCard label={t('common.nav.people')} stacked>
       <Table.Thead>
         <Table.Tr>
           <Table.Th>{t('people.person')}</Table.Th>
-          <Table.Th visibleFrom="xs">{t('people.status')}</Table.Th>
+          <Table.Th>{t('people.status')}</Table.Th>
           <ActionsHeading />
         </Table.Tr>
       </Table.Thead>

@@ -14,7 +14,7 @@ export function CurrencyTotals({ projects }: { projects: Project[] }) {
       <Title order={2} mt="sm">
         {t('projects.totals')}
       </Title>
-      <TableCard label={t('projects.totals')}>
+      <TableCard stacked label={t('projects.totals')}>
         <Table.Thead>
           <Table.Tr>
             <Table.Th>{t('projects.currency')}</Table.Th>
@@ -28,10 +28,16 @@ export function CurrencyTotals({ projects }: { projects: Project[] }) {
           {totalsByCurrency(projects).map(({ currency, count, totalBudget, executedAmount }) => (
             <Table.Tr key={currency}>
               <Table.Th scope="row">{currency}</Table.Th>
-              <Table.Td className="figure">{format.number(count)}</Table.Td>
-              <Table.Td className="figure">{format.money(totalBudget, currency)}</Table.Td>
-              <Table.Td className="figure">{format.money(executedAmount, currency)}</Table.Td>
-              <Table.Td>
+              <Table.Td data-label={t('common.nav.projects')} className="figure">
+                {format.number(count)}
+              </Table.Td>
+              <Table.Td data-label={t('terms.budget')} className="figure">
+                {format.money(totalBudget, currency)}
+              </Table.Td>
+              <Table.Td data-label={t('terms.executed')} className="figure">
+                {format.money(executedAmount, currency)}
+              </Table.Td>
+              <Table.Td data-label={t('terms.progress')}>
                 <ProgressBar progress={budgetProgress(executedAmount, totalBudget)} />
               </Table.Td>
             </Table.Tr>

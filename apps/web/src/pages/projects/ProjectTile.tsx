@@ -17,7 +17,7 @@ export function ProjectTile({ project }: { project: Project }) {
   return (
     <Card component="article" className={classes.tile}>
       <Group wrap="nowrap" align="flex-start" gap="sm" mb="md">
-        <ThemeIcon color="indigo" variant="light" size={44}>
+        <ThemeIcon color="indigo" variant="light" size={44} className="ornament">
           <Glyph size={20} aria-hidden />
         </ThemeIcon>
         <div>
@@ -33,7 +33,7 @@ export function ProjectTile({ project }: { project: Project }) {
         </div>
       </Group>
       <Stack gap={4} mt="auto">
-        <Text fz={26} fw={700} lh={1.2}>
+        <Text className="headline" lh={1.2}>
           {format.money(project.executedAmount, currency)}
         </Text>
         <Text size="sm" c="dimmed">

@@ -39,6 +39,7 @@ function ProjectGrid({ projects }: { projects: Project[] }) {
           w={{ base: '100%', xs: 320 }}
         />
         <ChoicePills
+          label={t('review.filter.status')}
           value={shelf}
           onChange={setShelf}
           options={(['active', 'archived'] as const).map((value) => ({

@@ -1,22 +1,21 @@
 import type { Property } from '@progress/api';
-import { foldText, isStalled, propertyState, searchMatcher } from '@progress/domain';
-import { Group, Select } from '@mantine/core';
+import { foldText, searchMatcher } from '@progress/domain';
+import { Group } from '@mantine/core';
 import { useMemo, useState } from 'react';
-import { ChoicePills } from '../../components/ChoicePills';
 import { NoMatches } from '../../components/NoMatches';
 import { Paged } from '../../components/Pager';
+import { PropertyGroupPills } from '../../components/PropertyGroupPills';
 import { SearchBox } from '../../components/SearchBox';
+import { FilterSelect } from '../../components/filters/FilterSelect';
+import { inGroup, type PropertyGroup } from '../../components/propertyGroups';
 import { useText } from '../../i18n';
 import { PropertyTable, type PropertyActions } from './PropertyTable';
-
-const STATES = ['all', 'notStarted', 'inProgress', 'stalled', 'complete'] as const;
-type State = (typeof STATES)[number];
 
 export function PropertyList({ properties, ...table }: PropertyActions & { properties: Property[] }) {
   const t = useText();
   const [search, setSearch] = useState('');
   const [block, setBlock] = useState<string | null>(null);
-  const [state, setState] = useState<State>('all');
+  const [state, setState] = useState<PropertyGroup>('all');
   const blocks = useMemo(
     () => [...new Set(properties.map((property) => property.block))].filter(Boolean),
     [properties],
@@ -28,13 +27,7 @@ export function PropertyList({ properties, ...table }: PropertyActions & { prope
       (block === null || property.block === block) &&
       matches(foldText(`${property.code} ${property.description}`)),
   );
-  const inState = (wanted: State) =>
-    found.filter((property) =>
-      wanted === 'stalled'
-        ? isStalled(property, table.nowMs)
-        : wanted === 'all' || propertyState(property) === wanted,
-    );
-  const shown = inState(state);
+  const shown = inGroup(found, state, table.nowMs);
 
   return (
     <>
@@ -47,28 +40,16 @@ export function PropertyList({ properties, ...table }: PropertyActions & { prope
           maw={320}
         />
         {blocks.length > 1 && (
-          <Select
+          <FilterSelect
             aria-label={t('properties.block')}
             placeholder={t('properties.block')}
             w={130}
-            searchable
-            clearable
-            clearButtonProps={{ 'aria-label': t('common.clear') }}
-            limit={100}
             data={blocks}
             value={block}
             onChange={setBlock}
           />
         )}
-        <ChoicePills
-          value={state}
-          onChange={setState}
-          options={STATES.map((value) => ({
-            value,
-            label: t(`properties.state.${value}`),
-            count: inState(value).length,
-          }))}
-        />
+        <PropertyGroupPills properties={found} nowMs={table.nowMs} value={state} onChange={setState} />
       </Group>
       {shown.length === 0 ? (
         <NoMatches />

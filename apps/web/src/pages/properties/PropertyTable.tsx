@@ -6,6 +6,7 @@ import { useProject } from '../../app/context';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ActionsHeading, RowActions } from '../../components/RowActions';
 import { TableCard } from '../../components/TableCard';
+import { dotted } from '../../components/labels';
 import { useFormat, useText } from '../../i18n';
 
 export interface PropertyActions {
@@ -28,7 +29,7 @@ export function PropertyTable({
   const kind = propertyKind(project.type);
   const manages = may(project, 'manage');
   return (
-    <TableCard label={t(`terms.properties.${kind}`)} minWidth={820}>
+    <TableCard stacked label={t(`terms.properties.${kind}`)} minWidth={820}>
       <Table.Thead>
         <Table.Tr>
           <Table.Th>{t(`terms.property.${kind}`)}</Table.Th>
@@ -42,7 +43,7 @@ export function PropertyTable({
       <Table.Tbody>
         {properties.map((property) => (
           <Table.Tr key={property.id}>
-            <Table.Td>
+            <Table.Td className="row-name">
               <Group gap="xs">
                 <Anchor
                   component={Link}
@@ -55,17 +56,19 @@ export function PropertyTable({
                 {isStalled(property, nowMs) && <Badge color="yellow">{t('properties.state.stalled')}</Badge>}
               </Group>
               <Text size="xs" c="dimmed">
-                {[models.find((model) => model.id === property.modelId)?.name, property.description]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {dotted(models.find((model) => model.id === property.modelId)?.name, property.description)}
               </Text>
             </Table.Td>
-            <Table.Td>
+            <Table.Td data-label={t('terms.progress')}>
               <ProgressBar progress={budgetProgress(property.executedAmount, property.totalBudget)} />
             </Table.Td>
-            <Table.Td className="figure">{format.money(property.totalBudget, project.currency)}</Table.Td>
-            <Table.Td className="figure">{format.money(property.executedAmount, project.currency)}</Table.Td>
-            <Table.Td className="figure">
+            <Table.Td data-label={t('terms.budget')} className="figure">
+              {format.money(property.totalBudget, project.currency)}
+            </Table.Td>
+            <Table.Td data-label={t('terms.executed')} className="figure">
+              {format.money(property.executedAmount, project.currency)}
+            </Table.Td>
+            <Table.Td data-label={t('properties.lastApproved')} className="figure">
               {property.lastProgressAt ? format.date(property.lastProgressAt, project.timeZone) : '–'}
             </Table.Td>
             {manages && (

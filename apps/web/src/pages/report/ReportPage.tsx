@@ -1,15 +1,17 @@
-import { Button, Card, Checkbox, Chip, Group, Stack } from '@mantine/core';
-import { Download, Printer } from 'react-feather';
+import { Button, Card, Checkbox, Group, Stack } from '@mantine/core';
+import { Printer } from 'react-feather';
 import { routeAddress } from '../../api/callRoute';
 import { useRouteQuery } from '../../api/hooks';
 import { useProject } from '../../app/context';
+import { ChoicePills } from '../../components/ChoicePills';
+import { DownloadButton } from '../../components/DownloadButton';
 import { isBackwards, SELECTION_FILTERS, selectionQuery } from '../../components/filters/selection';
 import { SelectionFields } from '../../components/filters/SelectionFields';
 import { useAddressFilters } from '../../components/filters/useAddressFilters';
 import { Loaded } from '../../components/Loaded';
 import { PageHeader } from '../../components/PageHeader';
 import { useLanguage, useText } from '../../i18n';
-import { monthPeriod } from './periods';
+import { presetPeriods, PRESETS } from './periods';
 import { PhotoAnnex, useAnnexPhotos } from './PhotoAnnex';
 import { ReportSheet } from './ReportSheet';
 
@@ -27,13 +29,8 @@ export default function ReportPage() {
   const language = useLanguage();
   const project = useProject();
   const [filters, changeFilters] = useAddressFilters([...SELECTION_FILTERS, 'movedOnly', 'annex']);
-  const thisMonth = monthPeriod(project.timeZone, 0);
-  const presets = [
-    { label: t('report.thisMonth'), period: thisMonth },
-    { label: t('report.lastMonth'), period: monthPeriod(project.timeZone, -1) },
-    { label: t('report.allTime'), period: { from: '', to: '' } },
-  ];
-  const period = { from: filters.from ?? thisMonth.from, to: filters.to ?? thisMonth.to };
+  const presets = presetPeriods(project.timeZone);
+  const period = { from: filters.from ?? presets.thisMonth.from, to: filters.to ?? presets.thisMonth.to };
   const selection = selectionQuery({ ...filters, ...period });
   const valid = !isBackwards(selection);
   const movedOnly = filters.movedOnly ? filters.movedOnly === 'true' : project.itemCount > SHORT_BUDGET;
@@ -59,28 +56,20 @@ export default function ReportPage() {
               >
                 {t('report.print')}
               </Button>
-              <Button component="a" href={workbook} download leftSection={<Download size={16} aria-hidden />}>
-                {t('report.download')}
-              </Button>
+              <DownloadButton address={workbook} variant="filled" label={t('report.download')} />
             </>
           )}
         </PageHeader>
         <Card>
           <Stack gap="sm">
-            <Group gap={6} role="radiogroup" aria-label={t('report.period')}>
-              {presets.map((preset) => (
-                <Chip
-                  key={preset.label}
-                  type="radio"
-                  name="period"
-                  size="md"
-                  checked={preset.period.from === period.from && preset.period.to === period.to}
-                  onChange={() => changeFilters(preset.period)}
-                >
-                  {preset.label}
-                </Chip>
-              ))}
-            </Group>
+            <ChoicePills
+              label={t('report.period')}
+              options={PRESETS.map((value) => ({ value, label: t(`report.preset.${value}`) }))}
+              value={PRESETS.find(
+                (name) => presets[name].from === period.from && presets[name].to === period.to,
+              )}
+              onChange={(name) => changeFilters(presets[name])}
+            />
             <SelectionFields project={project} selection={selection} onChange={changeFilters} withCapturer />
             <Group mt={4}>
               <Checkbox

@@ -1,7 +1,7 @@
 import type { PeriodReport } from '@progress/api';
-import { Card, Center, Pagination, Stack, Text } from '@mantine/core';
+import { Alert, Card, Center, Pagination, Stack, Text } from '@mantine/core';
 import { useMemo, useState } from 'react';
-import { FileText } from 'react-feather';
+import { FileText, Printer } from 'react-feather';
 import { EmptyCard } from '../../components/EmptyCard';
 import type { Selection } from '../../components/filters/selection';
 import { useText } from '../../i18n';
@@ -37,16 +37,15 @@ export function ReportSheet({ report, selection, movedOnly }: Props) {
     <Card className={classes.sheet}>
       <Stack>
         <ReportHeading report={report} selection={selection} />
-        {(movedOnly || selection.userId || tooLongToPrint) && (
+        {(movedOnly || selection.userId) && (
           <Text size="xs" c="dimmed">
-            {[
-              movedOnly && t('report.movedOnlyNote'),
-              selection.userId && t('report.capturerNote'),
-              tooLongToPrint && t('report.tooLongToPrint', { limit: PRINTED_LINES }),
-            ]
-              .filter(Boolean)
-              .join(' ')}
+            {movedOnly && t('report.movedOnlyNote')} {selection.userId && t('report.capturerNote')}
           </Text>
+        )}
+        {tooLongToPrint && (
+          <Alert role="note" color="yellow" py="xs" icon={<Printer size={16} aria-hidden />}>
+            {t('report.tooLongToPrint', { limit: PRINTED_LINES })}
+          </Alert>
         )}
         {pageCount > 1 && (
           <Center component="nav" aria-label={t('report.pages')} className="no-print">

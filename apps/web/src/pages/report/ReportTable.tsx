@@ -18,12 +18,19 @@ export function ReportTable({ rows, totals, currency }: Props) {
   const format = useFormat();
   const project = useProject();
 
+  const labels: Record<string, string> = Object.fromEntries([
+    ['unitPrice', t('terms.unitPrice')],
+    ...FIGURES.map((figure) => [figure, t(`report.figure.${figure}`)] as const),
+  ]);
+
   const totalsRow = (key: string, name: string, figures: ReportFigures, className?: string) => (
     <tr key={key} className={className}>
-      <th scope="row">{name}</th>
+      <th scope="row" className="row-name">
+        {name}
+      </th>
       <td />
       {FIGURES.map((figure) => (
-        <td key={figure} data-figure={figure}>
+        <td key={figure} data-figure={figure} data-label={labels[figure]}>
           {format.money(figures[figure], currency)}
         </td>
       ))}
@@ -31,13 +38,13 @@ export function ReportTable({ rows, totals, currency }: Props) {
   );
   const lineRow = (key: number, line: ReportLine) => (
     <tr key={key}>
-      <th scope="row">
+      <th scope="row" className="row-name">
         <Link to={itemAddress(project.id, line.itemId)}>{line.description}</Link>
         <small>{dotted(line.propertyCode, line.code)}</small>
       </th>
-      <td>{format.unitPrice(line.unitPrice, currency)}</td>
+      <td data-label={labels.unitPrice}>{format.unitPrice(line.unitPrice, currency)}</td>
       {FIGURES.map((figure) => (
-        <td key={figure} data-figure={figure}>
+        <td key={figure} data-figure={figure} data-label={labels[figure]}>
           {format.money(line[figure], currency)}
           <small>
             {line.mode === 'binary'
@@ -51,14 +58,14 @@ export function ReportTable({ rows, totals, currency }: Props) {
 
   return (
     <div role="group" aria-label={t('report.title')} tabIndex={0} className={classes.scroller}>
-      <table aria-label={t('report.title')} className={classes.table}>
+      <table aria-label={t('report.title')} className={`${classes.table} stacked`}>
         <thead>
           <tr>
             <th scope="col">{t('terms.item')}</th>
-            <th scope="col">{t('terms.unitPrice')}</th>
+            <th scope="col">{labels.unitPrice}</th>
             {FIGURES.map((figure) => (
               <th key={figure} scope="col" data-figure={figure}>
-                {t(`report.figure.${figure}`)}
+                {labels[figure]}
               </th>
             ))}
           </tr>

@@ -7,3 +7,11 @@ export function monthPeriod(timeZone: string, monthsAhead: number, now = new Dat
   const day = (date: Date) => formatISO(date, { representation: 'date' });
   return { from: day(startOfMonth(month)), to: day(endOfMonth(month)) };
 }
+
+export const PRESETS = ['thisMonth', 'lastMonth', 'allTime'] as const;
+
+export const presetPeriods = (timeZone: string) => ({
+  thisMonth: monthPeriod(timeZone, 0),
+  lastMonth: monthPeriod(timeZone, -1),
+  allTime: { from: '', to: '' },
+});

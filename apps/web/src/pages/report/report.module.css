@@ -21,7 +21,7 @@
 
 .table th:first-child {
   width: 34%;
-  min-width: 150px;
+
   text-align: left;
   white-space: normal;
   overflow-wrap: anywhere;
@@ -44,6 +44,7 @@
   display: block;
   color: var(--mantine-color-dimmed);
   font-size: 0.92em;
+  white-space: normal;
   font-weight: 400;
 }
 
@@ -65,7 +66,7 @@
 }
 
 /* The names stay put while the figures scroll. */
-@media screen {
+@media screen and (width >= 48em) {
   .table th:first-child {
     position: sticky;
     left: 0;
@@ -77,14 +78,12 @@
   }
 }
 
-/* On a phone the unit price would fill the only column in sight. */
-@media screen and (width < 36em) {
-  .table {
-    min-width: 0;
+@media screen and (width < 48em) {
+  .table tr {
+    border-bottom: 1px solid var(--mantine-color-gray-3);
   }
-
-  .table tr > :nth-child(2) {
-    display: none;
+  .table tfoot tr {
+    border-top: 2px solid var(--mantine-color-black);
   }
 }
 

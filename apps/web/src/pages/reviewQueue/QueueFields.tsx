@@ -1,33 +1,28 @@
-import { Card, Chip, Group, Select, SimpleGrid, Stack } from '@mantine/core';
+import { Card, Stack } from '@mantine/core';
+import { ChoicePills } from '../../components/ChoicePills';
 import { CapturerSelect } from '../../components/filters/CapturerSelect';
 import { PropertySelect } from '../../components/PropertySelect';
+import { FilterSelect } from '../../components/filters/FilterSelect';
 import { QUEUE_STATUSES, type Queue } from '../../components/sessions/useQueue';
 import { useText } from '../../i18n';
 
 export function QueueFields({ queue }: { queue: Queue }) {
   const t = useText();
-  const { filters, changeFilters, projects, sessions } = queue;
+  const { filters, changeFilters, projects } = queue;
   const project = projects.find(({ id }) => id === filters.projectId);
   return (
     <Card>
       <Stack gap="sm">
-        <Group gap={6} role="radiogroup" aria-label={t('review.filter.status')}>
-          <Chip.Group value={queue.status} onChange={(status) => changeFilters({ status })}>
-            {QUEUE_STATUSES.map((status) => (
-              <Chip key={status} value={status} name="status" size="md">
-                {t(`review.filter.statuses.${status}`)}
-              </Chip>
-            ))}
-          </Chip.Group>
-        </Group>
-        <SimpleGrid cols={{ base: 2, sm: 3 }} spacing="sm">
-          <Select
+        <ChoicePills
+          label={t('review.filter.status')}
+          options={QUEUE_STATUSES.map((value) => ({ value, label: t(`review.filter.statuses.${value}`) }))}
+          value={queue.status}
+          onChange={(status) => changeFilters({ status })}
+        />
+        <div className="fields">
+          <FilterSelect
             label={t('review.filter.project')}
             placeholder={t('review.filter.allProjects')}
-            nothingFoundMessage={t('common.noMatches')}
-            clearButtonProps={{ 'aria-label': t('common.clear') }}
-            searchable
-            clearable
             data={projects.map(({ id, name }) => ({ value: id, label: name }))}
             value={filters.projectId ?? null}
             onChange={(projectId) => changeFilters({ projectId, propertyId: null })}
@@ -42,12 +37,12 @@ export function QueueFields({ queue }: { queue: Queue }) {
           {queue.reviews && (
             <CapturerSelect
               projectId={project?.id}
-              others={sessions.data?.map(({ userId, userName }) => ({ id: userId, displayName: userName }))}
+
               value={filters.userId}
               onChange={(userId) => changeFilters({ userId })}
             />
           )}
-        </SimpleGrid>
+        </div>
       </Stack>
     </Card>
   );

@@ -44,7 +44,7 @@
 .tick {
   z-index: 1;
   grid-area: tick;
-  width: 52px;
+  width: calc(32px + 1.25rem);
   margin: -12px 0 -12px -20px;
   padding: 14px 0 14px 20px;
   cursor: pointer;
@@ -85,5 +85,14 @@
   .money.money {
     flex-flow: row wrap;
     gap: 4px 12px;
+  }
+}
+
+@media (width < 18em) {
+  .bar {
+    position: static;
+  }
+  .money :global(.figure) {
+    white-space: normal;
   }
 }

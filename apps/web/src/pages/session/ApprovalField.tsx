@@ -1,5 +1,6 @@
 import type { StoredEntry } from '@progress/api';
 import { Checkbox, Text, TextInput } from '@mantine/core';
+import { describeAmbiguous } from '../../forms/describeIssue';
 import { editableNumber } from '../../forms/typedNumber';
 import { useText } from '../../i18n';
 import type { Proposal } from './proposal';
@@ -27,7 +28,7 @@ export function ApprovalField({ entry, typed = editableNumber(entry.value), prob
   }
   const errors: Partial<Record<string, string>> = {
     unreadable: t('common.field.notANumber'),
-    ambiguous: t('common.field.ambiguous', { typed, whole: typed.replace(/[.,]/, ''), decimal: `${typed}0` }),
+    ambiguous: describeAmbiguous(typed.trim(), t),
     notAllowed: t(entry.mode === 'percent' ? 'review.entry.wholeUpTo' : 'review.entry.upTo', {
       limit: entry.value,
     }),
@@ -38,7 +39,8 @@ export function ApprovalField({ entry, typed = editableNumber(entry.value), prob
       labelProps={{ c: 'dimmed', fz: 'xs', fw: 400, display: 'block', mb: 0 }}
       inputMode={entry.mode === 'percent' ? 'numeric' : 'decimal'}
       autoComplete="off"
-      maw={160}
+      miw={0}
+      styles={{ wrapper: { maxWidth: '10rem' } }}
       value={typed}
       error={problem && errors[problem]}
       rightSectionWidth={48}

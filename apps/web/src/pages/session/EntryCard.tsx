@@ -1,6 +1,6 @@
 import type { Project, StoredEntry, StoredSession } from '@progress/api';
 import { progressAt } from '@progress/domain';
-import { Anchor, Card, Group, Progress, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Anchor, Card, Group, Progress, Stack, Text, Title } from '@mantine/core';
 import { memo } from 'react';
 import { Link } from 'react-router';
 import { Figure } from '../../components/Figure';
@@ -74,7 +74,7 @@ export const EntryCard = memo(function EntryCard({
             )}
           </Text>
         </div>
-        <SimpleGrid cols={{ base: 2, sm: 4 }} spacing="sm">
+        <div className="figures">
           <Figure label={t('review.entry.before')}>{format.itemValue(entry, entry.valueBefore)}</Figure>
           {inFull && <Figure label={t('review.entry.sent')}>{format.itemValue(entry, entry.value)}</Figure>}
           {onChange && (
@@ -86,7 +86,7 @@ export const EntryCard = memo(function EntryCard({
           <Figure label={t(waits ? 'review.wouldExecute' : 'terms.executed')}>
             {format.money(proposal.executedAmount, session.currency)}
           </Figure>
-        </SimpleGrid>
+        </div>
         {session.status !== 'rejected' && !entry.outdated && (
           <Group gap="sm" wrap="nowrap">
             <Progress.Root flex={1} size="md" aria-hidden>

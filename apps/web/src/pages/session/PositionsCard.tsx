@@ -1,13 +1,13 @@
 import type { Project, StoredSession } from '@progress/api';
-import { ColorSwatch, Group, Text } from '@mantine/core';
+import { Group, Text } from '@mantine/core';
 import { memo } from 'react';
+import { SiteMark, type MarkKind } from '../../components/SiteMark';
 import { dotted } from '../../components/labels';
 import { SectionCard } from '../../components/SectionCard';
 import { describePosition, type ShownPosition } from '../../components/sessions/describePosition';
 import { SiteDrawing, type SiteMarker } from '../../components/SiteDrawing';
 import { useFormat, useText } from '../../i18n';
 
-const COLOURS = { start: 'ink', entry: 'green', photo: 'yellow' } as const;
 const KINDS = ['start', 'entry', 'photo'] as const;
 
 /** Draws nothing for someone who may not see positions. */
@@ -24,18 +24,14 @@ export const PositionsCard = memo(function PositionsCard({
   const startText = describePosition(project, start, t, format);
   if (!startText) return null;
 
-  function marker(
-    kind: keyof typeof COLOURS,
-    { lat, lng, accuracyM }: ShownPosition,
-    name?: string,
-  ): SiteMarker[] {
+  function marker(kind: MarkKind, { lat, lng, accuracyM }: ShownPosition, name?: string): SiteMarker[] {
     if (lat === null || lng === null) return [];
     return [
       {
         lat,
         lng,
         accuracyM: accuracyM ?? undefined,
-        color: COLOURS[kind],
+        kind,
         label: dotted(t(`review.position.of.${kind}`), name),
       },
     ];
@@ -54,7 +50,9 @@ export const PositionsCard = memo(function PositionsCard({
       <Group gap="md">
         {KINDS.map((kind) => (
           <Group key={kind} gap={6}>
-            <ColorSwatch size={10} withShadow={false} color={`var(--mantine-color-${COLOURS[kind]}-6)`} />
+            <svg viewBox="-12 -12 24 24" width={20} aria-hidden>
+              <SiteMark kind={kind} />
+            </svg>
             <Text size="xs">{t(`review.position.of.${kind}`)}</Text>
           </Group>
         ))}

@@ -15,11 +15,11 @@ export function SessionTimes({ session, timeZone }: { session: SessionSummary; t
   return (
     <Stack component="dl" gap={2} m={0}>
       {moments.map(({ label, at }) => (
-        <Group key={label} justify="space-between" align="baseline" gap="xs" wrap="nowrap">
+        <Group key={label} justify="space-between" align="baseline" gap={0} style={{ columnGap: 10 }}>
           <Text component="dt" size="xs" c="dimmed">
             {label}
           </Text>
-          <Text component="dd" size="xs" className="figure">
+          <Text component="dd" size="xs">
             {format.dateTime(at, timeZone)}
           </Text>
         </Group>

@@ -1,8 +1,9 @@
 import type { Project, StoredSession } from '@progress/api';
 import { sessionSight } from '@progress/domain';
-import { Alert, Button, Stack } from '@mantine/core';
+import { Alert, Anchor, Button, Stack } from '@mantine/core';
 import { useCallback, useState } from 'react';
 import { RefreshCw } from 'react-feather';
+import { Link } from 'react-router';
 import { useUser } from '../../app/context';
 import { bringIntoView } from '../../components/bringIntoView';
 import { EntryPhotoViewer } from '../../components/sessions/EntryPhotoViewer';
@@ -57,6 +58,17 @@ export function SessionView({ session, project }: { session: StoredSession; proj
       )}
       <div className={classes.columns}>
         <Stack>
+          {inFull && session.duplicatedFrom && (
+            <Anchor
+              component={Link}
+              to={`/sessions/${session.duplicatedFrom}`}
+              size="sm"
+              fw={600}
+              w="fit-content"
+            >
+              {t('review.corrects')}
+            </Anchor>
+          )}
           <FlagNotes flags={session.flags.filter((flag) => !explainedBelow.has(flag))} />
           {session.entries.map((entry) => (
             <EntryCard
