@@ -2,6 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 import { migrate } from './migrate';
 import { allOrNothing, type SqliteConnection } from './sqliteConnection';
+import { takeTurns } from './turns';
 
 /** What a read needs. The database and a transaction both offer it. */
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct' | 'values' | '$count'>;
@@ -21,6 +22,10 @@ export interface Database extends Reader {
    * Inside it use only the transaction: a query on the database would wait for it for ever.
    */
   write<Result>(topics: readonly Topic[], work: (tx: Transaction) => Promise<Result>): Promise<Result>;
+  /** A write of one statement, which is all or nothing by itself and takes one trip to SQLite. Unannounced. */
+  writeOne(statement: (tx: Transaction) => PromiseLike<unknown>): Promise<void>;
+  /** How many writes have been asked for. What was read stays true for as long as this stays the same. */
+  writeCount(): number;
   /** Gives the function that stops listening. */
   onChange(topics: readonly Topic[], listener: Listener): () => void;
   close(): Promise<void>;
@@ -51,27 +56,30 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
     await connection.close();
     throw error;
   }
-  const inTurn = pLimit(1);
-  // Queries that one transaction starts together may share a prepared statement, so they take turns too.
+  const turns = takeTurns();
+  // Queries that one transaction starts together keep their order.
   const withinWrite = pLimit(1);
   const direct = drizzleOver((text, params) => withinWrite(() => connection.query(text, params)));
-  const queued = drizzleOver((text, params) => inTurn(() => connection.query(text, params)));
+  const queued = drizzleOver((text, params) => turns.together(() => connection.query(text, params)));
   const listeners = new Set<{ topics: readonly Topic[]; listener: Listener }>();
 
   return Object.assign(queued, {
     async write<Result>(topics: readonly Topic[], work: (tx: Transaction) => Promise<Result>) {
       const drained = () => withinWrite(() => undefined);
-      const result = await inTurn(() => allOrNothing(connection, () => work(direct).finally(drained)));
+      const result = await turns.alone(() => allOrNothing(connection, () => work(direct).finally(drained)));
       for (const watcher of [...listeners]) {
         if (watcher.topics.some((topic) => topics.includes(topic))) watcher.listener(topics);
       }
       return result;
     },
+    writeOne: (statement: Parameters<Database['writeOne']>[0]) =>
+      turns.alone(async () => void (await statement(direct))),
+    writeCount: turns.aloneCount,
     onChange(topics: readonly Topic[], listener: Listener) {
       const watcher = { topics, listener };
       listeners.add(watcher);
       return () => void listeners.delete(watcher);
     },
-    close: () => inTurn(() => connection.close()),
+    close: () => turns.alone(() => connection.close()),
   });
 }

@@ -1,7 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import type { Database, Topic } from '@/db/database';
 import { useAccount } from '@/store/accountStore';
+import { findEarlyRead, forgetEarlyRead, type Read } from './readAhead';
 
 interface Answer<Data> {
   /** Undefined until the first read ends. It keeps its last value while it is read again. */
@@ -17,14 +19,22 @@ const WAITING = { data: undefined, failed: false };
  */
 export function useLocalQuery<Args extends unknown[], Data>(
   topics: readonly Topic[],
-  read: (db: Database, ...args: Args) => Promise<Data>,
+  read: Read<Args, Data>,
   ...args: Args
 ): Answer<Data> {
   const { db } = useAccount();
   const screen = use(NavigationContext);
   const key = JSON.stringify(args);
-  const [answer, setAnswer] = useState<Answer<Data> & { key: string }>();
-  const readNow = useEffectEvent(() => read(db, ...args));
+  const [answer, setAnswer] = useState(() => ({
+    data: findEarlyRead(db, read, key)?.data,
+    failed: false,
+    key,
+  }));
+  const readNow = useEffectEvent(() => {
+    const early = findEarlyRead(db, read, key);
+    forgetEarlyRead(read);
+    return early?.reading ?? read(db, ...args);
+  });
   const watch = useEffectEvent((listener: Parameters<Database['onChange']>[1]) =>
     db.onChange(topics, listener),
   );
@@ -38,16 +48,16 @@ export function useLocalQuery<Args extends unknown[], Data>(
       while (stale && active) {
         stale = false;
         const next = await readNow().then(
-          (data) => ({ data, failed: false }),
-          () => ({ data: undefined, failed: true }),
+          (data) => ({ data, failed: false, key }),
+          () => ({ data: undefined, failed: true, key }),
         );
-        if (active) setAnswer({ ...next, key });
+        if (active) setAnswer((last) => (shallow(last, next) ? last : next));
       }
       reading = false;
     }
     const stop = watch((changed) => {
       stale = true;
-      // Opening a draft must not wait for the covered screens to read and draw it, so they do on their return.
+      // Sessions change at each step of a send, which a covered screen need not draw until its return.
       const mayWait = screen?.isFocused() === false && changed.every((topic) => topic === 'sessions');
       if (!mayWait) void catchUp();
     });
@@ -60,5 +70,5 @@ export function useLocalQuery<Args extends unknown[], Data>(
     };
   }, [db, key, screen]);
 
-  return answer?.key === key ? answer : WAITING;
+  return answer.key === key ? answer : WAITING;
 }

@@ -1,20 +1,9 @@
 import { CHAPTER_SEPARATOR, foldText, itemIdFor, type ChapterFigures } from '@progress/domain';
 import { and, eq, min, or, sql, type SQL } from 'drizzle-orm';
 import type { Reader } from '@/db/database';
-import { approvedValues, budgetLines, propertyKeyOf } from '@/db/schema';
-import { linesOf, listItems, readProperty, type LocalItem } from './budgetRepository';
-
-/** Reads a property's lines in budget order: its model's, then its own. */
-async function acrossOwners<Row>(
-  db: Reader,
-  projectId: string,
-  propertyId: string | null,
-  read: (owner: SQL | undefined) => Promise<Row[]>,
-): Promise<Row[]> {
-  const modelId = propertyId && (await readProperty(db, projectId, propertyId))?.modelId;
-  const ofModel = modelId ? await read(linesOf(projectId, modelId, null)) : [];
-  return [...ofModel, ...(await read(linesOf(projectId, null, propertyId)))];
-}
+import { approvedValues, budgetLines } from '@/db/schema';
+import { listItems, type LocalItem } from './budgetRepository';
+import { acrossOwners, approvedOfLine } from './lineRepository';
 
 export function listChaptersOf(
   db: Reader,
@@ -29,14 +18,7 @@ export function listChaptersOf(
         executedAmount: sql<number>`coalesce(sum(${approvedValues.executedAmount}), 0)`,
       })
       .from(budgetLines)
-      .leftJoin(
-        approvedValues,
-        and(
-          eq(approvedValues.projectId, projectId),
-          eq(approvedValues.propertyKey, propertyKeyOf(propertyId)),
-          eq(approvedValues.lineId, budgetLines.id),
-        ),
-      )
+      .leftJoin(approvedValues, approvedOfLine(projectId, propertyId))
       .where(owner)
       .groupBy(budgetLines.chapter)
       .orderBy(min(budgetLines.position)),

@@ -1,5 +1,5 @@
 import { combinePending, itemIdFor, lineIdOf, may, type ProgressMode } from '@progress/domain';
-import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
 import { isAmong } from '@/db/bulk';
 import type { Reader } from '@/db/database';
 import {
@@ -8,10 +8,10 @@ import {
   chapterTotals,
   projects,
   properties,
-  propertyKeyOf,
   type LocalProject,
   type LocalProperty,
 } from '@/db/schema';
+import { acrossOwners, approvedOfLine, ownLines } from './lineRepository';
 import { readPendingValues, valuesThatFit } from './pendingRepository';
 
 export interface LocalItem {
@@ -60,21 +60,9 @@ export function listChapterTotals(db: Reader, projectId: string) {
     .orderBy(chapterTotals.position);
 }
 
-export function linesOf(
-  projectId: string,
-  modelId: string | null,
-  propertyId: string | null,
-): SQL | undefined {
-  return and(
-    eq(budgetLines.projectId, projectId),
-    modelId === null ? isNull(budgetLines.modelId) : eq(budgetLines.modelId, modelId),
-    propertyId === null ? isNull(budgetLines.propertyId) : eq(budgetLines.propertyId, propertyId),
-  );
-}
-
 export async function hasGeneralWorks(db: Reader, projectId: string): Promise<boolean> {
   const found = db.select({ id: budgetLines.id }).from(budgetLines);
-  return (await found.where(linesOf(projectId, null, null)).limit(1)).length > 0;
+  return (await found.where(ownLines(projectId, null)).limit(1)).length > 0;
 }
 
 interface ItemChoice {
@@ -91,7 +79,6 @@ export async function listItems(
   propertyId: string | null,
   { exceptSessionId, itemIds }: ItemChoice = {},
 ): Promise<LocalItem[]> {
-  const modelId = propertyId && (await readProperty(db, projectId, propertyId))?.modelId;
   const {
     projectId: _project,
     propertyId: _property,
@@ -102,23 +89,15 @@ export async function listItems(
     db
       .select({ ...lineFields, approvedValue: approvedValues.value, executed: approvedValues.executedAmount })
       .from(budgetLines)
-      .leftJoin(
-        approvedValues,
-        and(
-          eq(approvedValues.projectId, projectId),
-          eq(approvedValues.propertyKey, propertyKeyOf(propertyId)),
-          eq(approvedValues.lineId, budgetLines.id),
-        ),
-      )
+      .leftJoin(approvedValues, approvedOfLine(projectId, propertyId))
       .where(and(owner, itemIds && isAmong(budgetLines.id, itemIds.map(lineIdOf))))
       .orderBy(position);
-  const [ofModel, own, pending] = await Promise.all([
-    modelId ? readLines(linesOf(projectId, modelId, null)) : [],
-    readLines(linesOf(projectId, null, propertyId)),
+  const [lines, pending] = await Promise.all([
+    acrossOwners(db, projectId, propertyId, readLines),
     readPendingValues(db, projectId, propertyId, exceptSessionId),
   ]);
 
-  return [...ofModel, ...own].map((line) => {
+  return lines.map((line) => {
     const id = itemIdFor(line, propertyId);
     return {
       id,

@@ -1,29 +1,45 @@
 import { isCapturable } from '@progress/domain';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { Reader } from '@/db/database';
-import { approvedPhotos, entries, photos, sessions, type LocalApprovedPhoto } from '@/db/schema';
+import {
+  approvedPhotos,
+  entries,
+  photos,
+  sessions,
+  type LocalApprovedPhoto,
+  type LocalSession,
+} from '@/db/schema';
 import type { RouteParams } from '@/types/routes';
 import { listItems, readItem, readProject, readProperty } from './budgetRepository';
 import { findDraft, isDraft } from './draftRepository';
 
+const readSession = (db: Reader, sessionId: string) =>
+  db.select().from(sessions).where(eq(sessions.id, sessionId)).get();
+
 /** A session with its project and property, without its entries. */
 export async function readSessionPlace(db: Reader, sessionId: string) {
-  const session = await db.select().from(sessions).where(eq(sessions.id, sessionId)).get();
-  const project = session && (await readProject(db, session.projectId));
-  if (!session || !project) return null;
-  const property =
-    session.propertyId === null ? null : await readProperty(db, project.id, session.propertyId);
-  return { session, project, property };
+  const session = await readSession(db, sessionId);
+  return session ? placeOf(db, session) : null;
+}
+
+async function placeOf(db: Reader, session: LocalSession) {
+  const [project, property] = await Promise.all([
+    readProject(db, session.projectId),
+    session.propertyId === null ? null : readProperty(db, session.projectId, session.propertyId),
+  ]);
+  return project && { session, project, property };
 }
 export type SessionPlace = NonNullable<Awaited<ReturnType<typeof readSessionPlace>>>;
 
 /** The items that a draft offers. */
 export async function readCaptureSheet(db: Reader, sessionId: string) {
-  const place = await readSessionPlace(db, sessionId);
-  if (!place) return null;
-  const { projectId, propertyId } = place.session;
-  const items = await listItems(db, projectId, propertyId, { exceptSessionId: sessionId });
-  return { ...place, items: items.filter(isCapturable) };
+  const session = await readSession(db, sessionId);
+  if (!session) return null;
+  const [place, items] = await Promise.all([
+    placeOf(db, session),
+    listItems(db, session.projectId, session.propertyId, { exceptSessionId: sessionId }),
+  ]);
+  return place && { ...place, items: items.filter(isCapturable) };
 }
 export type CaptureSheet = NonNullable<Awaited<ReturnType<typeof readCaptureSheet>>>;
 

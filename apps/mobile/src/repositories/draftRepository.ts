@@ -1,7 +1,7 @@
-import { LIMITS, readTypedValue, type ItemStanding, type PhotoSource } from '@progress/domain';
-import { and, eq, isNotNull, isNull, notExists } from 'drizzle-orm';
+import { readTypedValue, type ItemStanding } from '@progress/domain';
+import { and, eq, getTableColumns, isNotNull, isNull, notExists, sql } from 'drizzle-orm';
 import type { Database, Reader, Transaction } from '@/db/database';
-import { entries, photos, sessions, type LocalEntry } from '@/db/schema';
+import { entries, heldPhotos, photos, sessions, type LocalEntry } from '@/db/schema';
 import type { PhotoFiles } from '@/types/photoFiles';
 import type { PassedFix } from '@/types/position';
 import { readProperty, type LocalItem } from './budgetRepository';
@@ -71,9 +71,9 @@ export async function insertDraft(tx: Transaction, tools: DraftTools, place: Dra
   return id;
 }
 
-/** Gives the id of the place's one draft, starting it if there is none. */
+/** Gives the id of the place's one draft, starting it if there is none. `leaveDraft` announces it. */
 export function openDraft(tools: DraftTools, place: DraftPlace, fix: PassedFix): Promise<string> {
-  return tools.db.write(['sessions'], async (tx) => {
+  return tools.db.write([], async (tx) => {
     const draft = await findDraft(tx, place);
     if (!draft) return insertDraft(tx, tools, place, fix);
     // A duplicate can be made anywhere, so it starts when it is opened on site.
@@ -96,58 +96,37 @@ export function valueColumns(tools: DraftTools, { item, fix }: EntryTarget, text
   };
 }
 
-/** A note or a photo leaves an existing entry's value, and the fix that allowed it, as they are. */
-async function upsertEntry(tx: Transaction, tools: DraftTools, target: EntryTarget, input: EntryInput) {
+/**
+ * Writes nothing unless the session is still a draft. A note or a photo leaves an existing entry's value,
+ * and the fix that allowed it, as they are.
+ */
+export function upsertEntry(
+  tx: Transaction,
+  tools: DraftTools,
+  target: EntryTarget,
+  { text, note }: EntryInput,
+) {
   const { sessionId, item } = target;
-  const { text, note } = input;
   const columns = valueColumns(tools, target, text ?? '');
-  const [entry] = await tx
+  const entry: LocalEntry = {
+    ...{ id: tools.newId(), sessionId, budgetItemId: item.id, note: note ?? '' },
+    ...{ approvedValue: null, superseded: false, ...columns },
+  };
+  const cells = Object.entries(getTableColumns(entries)).map(([key, column]) =>
+    sql.param(entry[key as keyof LocalEntry], column),
+  );
+  return tx
     .insert(entries)
-    .values({ id: tools.newId(), sessionId, budgetItemId: item.id, note, ...columns })
+    .select(sql`select ${sql.join(cells, sql`, `)} from ${sessions} where ${isDraft(sessionId)}`)
     .onConflictDoUpdate({
       target: [entries.sessionId, entries.budgetItemId],
       set: { sessionId, note, ...(text !== undefined && columns) },
-    })
-    .returning({ id: entries.id });
-  if (!entry) throw new Error('The entry was not written');
-  return entry.id;
+    });
 }
 
 /** Announces nothing, since a keystroke must not make other screens read again. `leaveDraft` does. */
-export function saveEntry(tools: DraftTools, target: EntryTarget, input: EntryInput): Promise<void> {
-  return tools.db.write([], async (tx) => {
-    if (await tx.$count(sessions, isDraft(target.sessionId))) await upsertEntry(tx, tools, target, input);
-  });
-}
-
-export interface NewPhoto {
-  /** A temporary file, already reduced. */
-  uri: string;
-  source: PhotoSource;
-  takenAt: string;
-}
-
-/** The file is stored before its row is written, so no row ever lacks a file. */
-export async function attachPhoto(tools: DraftTools, target: EntryTarget, { uri, ...photo }: NewPhoto) {
-  const id = tools.newId();
-  const localPath = `${id}.jpg`;
-  const byteSize = await tools.files.keep(uri, localPath);
-  let outcome: 'attached' | 'tooMany' | 'cancelled' | undefined;
-  try {
-    outcome = await tools.db.write(['entries'], async (tx) => {
-      if (!(await tx.$count(sessions, isDraft(target.sessionId)))) return 'cancelled';
-      const entryId = await upsertEntry(tx, tools, target, {});
-      if ((await tx.$count(photos, eq(photos.entryId, entryId))) >= LIMITS.photosPerEntry) return 'tooMany';
-      await tx
-        .insert(photos)
-        .values({ id, entryId, localPath, byteSize, ...photo, ...positionOf(target.fix) });
-      return 'attached';
-    });
-    return outcome;
-  } finally {
-    if (outcome !== 'attached') await tools.files.remove(localPath);
-  }
-}
+export const saveEntry = (tools: DraftTools, target: EntryTarget, input: EntryInput): Promise<void> =>
+  tools.db.writeOne((tx) => upsertEntry(tx, tools, target, input));
 
 /** Clears away what holds nothing: fields that were emptied again, and a draft that was only looked at. */
 export function leaveDraft({ db }: DraftTools, sessionId: string): Promise<void> {
@@ -157,7 +136,10 @@ export function leaveDraft({ db }: DraftTools, sessionId: string): Promise<void>
       tx.select({ id: photos.id }).from(photos).where(eq(photos.entryId, entries.id)),
     );
     const noEntry = notExists(tx.select({ id: entries.id }).from(entries).where(ofSession));
+    const noneHeld = notExists(tx.select().from(heldPhotos).where(eq(heldPhotos.sessionId, sessionId)));
     await tx.delete(entries).where(and(ofSession, eq(entries.typedText, ''), eq(entries.note, ''), noPhoto));
-    await tx.delete(sessions).where(and(isDraft(sessionId), eq(sessions.mayBeOnServer, false), noEntry));
+    await tx
+      .delete(sessions)
+      .where(and(isDraft(sessionId), eq(sessions.mayBeOnServer, false), noEntry, noneHeld));
   });
 }

@@ -84,7 +84,9 @@ export async function readWholeSession(db: Reader, sessionId: string): Promise<W
 async function findOutdated(db: Reader, session: LocalSession, entryRows: LocalEntry[]) {
   const { projectId, propertyId } = session;
   const comparable =
-    isUnsent(session.status) && (await readProject(db, projectId))?.availability === 'downloaded';
+    entryRows.length > 0 &&
+    isUnsent(session.status) &&
+    (await readProject(db, projectId))?.availability === 'downloaded';
   if (!comparable) return new Map<string, null>();
   const itemIds = entryRows.map((entry) => entry.budgetItemId);
   const items = new Map(

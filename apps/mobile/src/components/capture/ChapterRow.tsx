@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
@@ -7,7 +8,12 @@ import type { ChapterHeading } from './itemRows';
 
 const DEEPEST_INDENT = 3;
 
-export function ChapterRow({ chapter, onFold }: { chapter: ChapterHeading; onFold: (key: string) => void }) {
+interface Props {
+  chapter: ChapterHeading;
+  onFold: (key: string) => void;
+}
+
+export const ChapterRow = memo(function ChapterRow({ chapter, onFold }: Props) {
   const t = useText();
   const { key, title, depth, itemCount, folded } = chapter;
   const indent = { paddingLeft: Math.min(depth, DEEPEST_INDENT) * spacing.md };
@@ -36,7 +42,7 @@ export function ChapterRow({ chapter, onFold }: { chapter: ChapterHeading; onFol
       </AppText>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { FilterPills } from '@/components/shared/FilterPills';
 import { useText } from '@/i18n/useText';
 import { useDraftStore } from '@/store/draftStore';
@@ -13,7 +14,7 @@ interface Props {
   onChange: (filter: ItemFilter) => void;
 }
 
-export function ItemFilters({ contents, completeCount, filter, onChange }: Props) {
+export const ItemFilters = memo(function ItemFilters({ contents, completeCount, filter, onChange }: Props) {
   const t = useText();
   const changed = useDraftStore(({ inputs }) => draftTotals(contents, inputs).touchedIds.size);
   const all = contents.items.size;
@@ -25,4 +26,4 @@ export function ItemFilters({ contents, completeCount, filter, onChange }: Props
       onChange={onChange}
     />
   );
-}
+});

@@ -1,8 +1,7 @@
 import { remainingValue, searchMatcher } from '@progress/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { Platform, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { EmptyCard } from '@/components/shared/EmptyCard';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useText } from '@/i18n/useText';
@@ -12,18 +11,16 @@ import { useDraftStore } from '@/store/draftStore';
 import { DRAW_DISTANCE, listPadding, spacing } from '@/theme/tokens';
 import { ChapterRow } from './ChapterRow';
 import { draftTotals, type DraftContents } from './draftFields';
+import { FieldScroller } from './FieldScroller';
 import { ItemCard } from './ItemCard';
 import { ItemFilters, type ItemFilter } from './ItemFilters';
 import { toItemRows, type ItemListRow } from './itemRows';
 import { NoteSheet } from './NoteSheet';
 
-/** Keeps the field's error, its slider and the amount above the keyboard too. */
-const ROOM_UNDER_FIELD = 120;
 const NONE: ReadonlySet<string> = new Set();
 
-const keyboardAwareScroll = (props: ScrollViewProps) => (
-  <KeyboardAwareScrollView {...props} bottomOffset={ROOM_UNDER_FIELD} />
-);
+const keyOf = (row: ItemListRow) => row.key;
+const typeOf = (row: ItemListRow) => row.type;
 const isComplete = (item: LocalItem) => remainingValue(item) === 0;
 
 interface Props {
@@ -46,8 +43,12 @@ export const ItemList = memo(function ItemList({ sheet, contents, query, onQuery
   // The changed items are those of the moment of choosing, so that a card stays while its field is emptied.
   const [{ filter, touchedIds }, setFilter] = useState({ filter: 'all' as ItemFilter, touchedIds: NONE });
   // A folded chapter must not hide what a new search finds.
-  const [folding, setFolding] = useState({ query, keys: NONE });
-  const folded = folding.query === query ? folding.keys : NONE;
+  const [folded, setFolded] = useState(NONE);
+  const [foldedFor, setFoldedFor] = useState(query);
+  if (query !== foldedFor) {
+    setFoldedFor(query);
+    setFolded(NONE);
+  }
   const [noted, setNoted] = useState<LocalItem | null>(null);
 
   const complete = useMemo(() => new Set(items.filter(isComplete)), [items]);
@@ -64,21 +65,24 @@ export const ItemList = memo(function ItemList({ sheet, contents, query, onQuery
   }, [items, complete, query, filter, touchedIds, folded]);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
-  function choose(next: ItemFilter) {
-    setFilter({
-      filter: next,
-      touchedIds: draftTotals(contents, useDraftStore.getState().inputs).touchedIds,
+  // These keep their identity, so that a search draws only the rows that it changes.
+  const choose = useCallback(
+    (next: ItemFilter) => {
+      const { inputs } = useDraftStore.getState();
+      setFilter({ filter: next, touchedIds: draftTotals(contents, inputs).touchedIds });
+      setFolded(NONE);
+    },
+    [contents],
+  );
+  const fold = useCallback((key: string) => {
+    setFolded((keys) => {
+      const next = new Set(keys);
+      return next.delete(key) ? next : next.add(key);
     });
-    setFolding({ query, keys: NONE });
-  }
+  }, []);
   function showAll() {
     choose('all');
     onQuery('');
-  }
-  function fold(key: string) {
-    const next = new Set(folded);
-    if (!next.delete(key)) next.add(key);
-    setFolding({ query, keys: next });
   }
 
   return (
@@ -87,8 +91,8 @@ export const ItemList = memo(function ItemList({ sheet, contents, query, onQuery
         ref={list}
         data={rows}
         drawDistance={DRAW_DISTANCE}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
         renderItem={({ item: row }) =>
           row.type === 'chapter' ? (
             <ChapterRow chapter={row} onFold={fold} />
@@ -103,7 +107,7 @@ export const ItemList = memo(function ItemList({ sheet, contents, query, onQuery
             />
           )
         }
-        renderScrollComponent={keyboardAwareScroll}
+        renderScrollComponent={FieldScroller}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         // The iPhone's number pad has no key that closes it.

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, listPadding, radii, softShadow, spacing } from '@/theme/tokens';
 import { Backdrop } from './Backdrop';
@@ -12,7 +11,7 @@ export interface ScreenFrameProps extends HeaderProps {
   belowHeader?: ReactNode;
   /** Pinned in a white strip at the bottom. */
   footer?: ReactNode;
-  /** False where the content is a list that scrolls itself. */
+  /** False where the content is a list or a form that scrolls itself. */
   scroll?: boolean;
   refreshControl?: ScrollViewProps['refreshControl'];
 }
@@ -26,14 +25,13 @@ export function Screen(props: ScreenFrameProps) {
       {belowHeader}
       <View style={[styles.body, !footer && { paddingBottom: bottom }]}>
         {scroll ? (
-          <KeyboardAwareScrollView
-            bottomOffset={spacing.xxxl}
+          <ScrollView
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={styles.content}
           >
             {children}
-          </KeyboardAwareScrollView>
+          </ScrollView>
         ) : (
           children
         )}

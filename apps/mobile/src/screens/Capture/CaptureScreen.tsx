@@ -5,6 +5,7 @@ import { DraftGoneCard } from '@/components/capture/DraftGoneCard';
 import { SearchableItems } from '@/components/capture/SearchableItems';
 import { LockBanner } from '@/components/location/LockBanner';
 import { SiteIndicator } from '@/components/location/SiteIndicator';
+import { placeTitle } from '@/components/project/placeTitle';
 import { Banner } from '@/components/shared/Banner';
 import { EmptyCard } from '@/components/shared/EmptyCard';
 import { StepFrame } from '@/components/shared/StepFrame';
@@ -13,7 +14,6 @@ import { useText } from '@/i18n/useText';
 import { saveInputs } from '@/store/draftStore';
 import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/routes';
-import { placeTitle } from './placeTitle';
 import { useOpenDraft } from './useOpenDraft';
 
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {

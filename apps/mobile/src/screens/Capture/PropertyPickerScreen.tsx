@@ -11,6 +11,7 @@ import { listDraftProperties } from '@/repositories/captureRepository';
 import { startDraft } from '@/store/sessionActions';
 import { siteTracker } from '@/store/siteStore';
 import type { ScreenProps } from '@/types/routes';
+import { readDraftAhead } from './useOpenDraft';
 
 export function PropertyPickerScreen({ navigation, route }: ScreenProps<'PropertyPicker'>) {
   const t = useText();
@@ -23,8 +24,10 @@ export function PropertyPickerScreen({ navigation, route }: ScreenProps<'Propert
     const fix = siteTracker()?.currentPass;
     if (!fix) return navigation.navigate('LocationCheck', { projectId, propertyId });
     const sessionId = await startDraft({ projectId, propertyId }, fix);
+    if (!sessionId) return;
+    await readDraftAhead(sessionId);
     // After a double tap only the first answer still finds the picker in front.
-    if (sessionId && navigation.isFocused()) navigation.navigate('Capture', { sessionId });
+    if (navigation.isFocused()) navigation.navigate('Capture', { sessionId });
   }
 
   return (

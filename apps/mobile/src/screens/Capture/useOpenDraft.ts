@@ -1,13 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
+import { readAhead } from '@/hooks/readAhead';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
 import { useSiteWatch } from '@/hooks/useSiteWatch';
 import { useText } from '@/i18n/useText';
 import { readCaptureSheet } from '@/repositories/captureRepository';
 import { readWholeSession } from '@/repositories/sessionRepository';
-import { useAccount } from '@/store/accountStore';
+import { activeAccount, useAccount } from '@/store/accountStore';
 import { editDraft, saveInputs, useDraftStore } from '@/store/draftStore';
 import { askToConfirm } from '@/store/feedbackStore';
+
+export async function readDraftAhead(sessionId: string): Promise<void> {
+  const { db } = activeAccount();
+  await Promise.all([readAhead(db, readCaptureSheet, sessionId), readAhead(db, readWholeSession, sessionId)]);
+}
 
 /** A draft's items and entries, with the position watched and unsaved text guarded while it is open. */
 export function useOpenDraft(sessionId: string) {
