@@ -1,7 +1,7 @@
 import { ApiError, budgetPreview, newItems } from '@progress/api';
 import fc from 'fast-check';
 import iconv from 'iconv-lite';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { amounts, leftOut, places, read, refusalOf } from './sampleFiles';
 
 const BUDGET = String.raw`~V|Autor|FIEBDC-3/2020|Programa||ANSI|Presupuesto|2|
@@ -121,4 +121,32 @@ test('a damaged file gives valid items or a clear refusal, never a crash', () =>
     }),
     { seed: 3, numRuns: 2_000 },
   );
+});
+
+describe('two chapters with one code', () => {
+  const start = String.raw`~C|OBRA##||Planta|130||0|~C|A|m|Asfalto|10||0|~C|T|m|Tubo|4||0|`;
+  const root = (mentions) => `~D|OBRA|${'2\\1\\1\\'.repeat(mentions)}|`;
+  const [roads, water] = ['~C|2#||Viales|110||0|', '~C|2#||Agua|20||0|'];
+  const [asphalt, pipe] = [String.raw`|2|A\1\11\|`, String.raw`|2|T\1\5\|`];
+
+  test.each([
+    ['appended lines', `${roads}~Y${asphalt}${water}~Y${pipe}`],
+    ['lists of their own', `${roads}~D${asphalt}${water}~D${pipe}`],
+    ['all titles first', `${roads}${water}~D${asphalt}~D${pipe}`],
+  ])('stay apart and count once each, with %s', (_, chapters) => {
+    const preview = bc3(start + root(2) + chapters);
+    expect(places(preview)).toEqual(['2 Viales: Asfalto', '2 Agua: Tubo']);
+    expect(preview).toMatchObject({ total: 13_000, statedTotal: 13_000 });
+  });
+
+  test('are one renamed chapter when it is listed once', () => {
+    const preview = bc3(`${start}${root(1)}${roads}~Y${asphalt}${water}~Y${pipe}`);
+    expect(places(preview)).toEqual(['2 Agua: Asfalto', '2 Agua: Tubo']);
+  });
+
+  test('are refused when it cannot be told which is meant', () => {
+    expect(refusalOf(() => bc3(`${start}${root(3)}${roads}~Y${asphalt}${water}~Y${pipe}`))).toBe(
+      'file_unreadable bc3_shared_code',
+    );
+  });
 });

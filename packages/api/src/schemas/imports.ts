@@ -24,7 +24,8 @@ export type UnreadableReason =
   | 'no_such_sheet'
   | 'bc3_certificate'
   | 'bc3_no_budget'
-  | 'bc3_loop';
+  | 'bc3_loop'
+  | 'bc3_shared_code';
 
 export const BUDGET_COLUMNS = [
   'description',
@@ -108,6 +109,7 @@ const skippedRow = z.object({
     'subtotal',
     'markup',
     'breakdown',
+    'measurement',
     'no_description',
     'no_quantity',
     'no_price',

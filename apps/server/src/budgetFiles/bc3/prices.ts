@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { pastLimit, unreadable } from '../files/refusals';
-import type { Concept, Database, Part } from './records';
+import type { Bc3File, Concept, Part } from './concepts';
 
 const DEEPEST = 40;
 
@@ -10,7 +10,9 @@ export const percentageMask = (code: string): string | undefined => /^([^%&]*)[%
 /** A product with no floating-point error; NaN where a number could not be read. */
 export function product(...factors: number[]): number {
   if (!factors.every(Number.isFinite)) return NaN;
-  return factors.reduce((result, factor) => result.times(factor), new Big(1)).toNumber();
+  const [first = 1, ...others] = factors.filter((factor) => factor !== 1);
+  if (others.length === 0) return first;
+  return others.reduce((result, factor) => result.times(factor), new Big(first)).toNumber();
 }
 
 export function checkNesting(concept: Concept, above: Concept[]): void {
@@ -19,7 +21,7 @@ export function checkNesting(concept: Concept, above: Concept[]): void {
 }
 
 /** Gives each item's unit price, indirect cost included. */
-export function createPricer({ concepts, indirectCost, priceDecimals }: Database): (item: Concept) => number {
+export function createPricer({ concepts, indirectCost, priceDecimals }: Bc3File): (item: Concept) => number {
   const known = new Map<Concept, number>();
   const rounded = (price: number) =>
     Number.isFinite(price) ? new Big(price).round(priceDecimals, Big.roundHalfUp).toNumber() : NaN;

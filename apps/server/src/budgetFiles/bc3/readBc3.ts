@@ -1,10 +1,11 @@
 import { IMPORT_LIMITS, type BudgetPreview } from '@progress/api';
 import { pastLimit, unreadable } from '../files/refusals';
 import { ItemList } from '../itemList';
+import type { Bc3File, Concept, Part } from './concepts';
 import { checkNesting, createPricer, percentageMask, product } from './prices';
-import { readRecords, type Concept, type Database, type Part } from './records';
+import { readRecords } from './records';
 
-function findRoot({ concepts }: Database): Concept {
+function findRoot({ concepts }: Bc3File): Concept {
   const parents = [...concepts.values()].filter(({ parts }) => parts.length > 0);
   const children = new Set(parents.flatMap(({ parts }) => parts.map(({ code }) => code)));
   const root =
@@ -15,7 +16,7 @@ function findRoot({ concepts }: Database): Concept {
 }
 
 /** Older files leave sub-chapters unmarked. Unlike an item, they have no unit and are not made of resources. */
-function isChapter(concept: Concept, { concepts }: Database): boolean {
+function isChapter(concept: Concept, { concepts }: Bc3File): boolean {
   if (concept.marks > 0) return true;
   if (concept.unit || concept.parts.length === 0) return false;
   const children = concept.parts.flatMap(({ code }) => concepts.get(code) ?? []);
@@ -27,9 +28,9 @@ const nameOf = ({ code, summary, text }: Concept) => summary || text || code;
 const titleOf = ({ code, summary }: Concept) => `${code} ${summary}`.trim();
 
 export function readBc3(bytes: Buffer, currency: string): BudgetPreview {
-  const database = readRecords(bytes);
-  const root = findRoot(database);
-  const priceOf = createPricer(database);
+  const file = readRecords(bytes);
+  const root = findRoot(file);
+  const priceOf = createPricer(file);
   const list = new ItemList(currency);
   let visits = 0;
 
@@ -57,10 +58,10 @@ export function readBc3(bytes: Buffer, currency: string): BudgetPreview {
     for (const part of chapter.parts) {
       // Chapters that reuse one another can multiply a small file into any number of lines.
       if (++visits > IMPORT_LIMITS.rows) throw pastLimit('rows', IMPORT_LIMITS.rows);
-      const child = database.concepts.get(part.code);
+      const child = file.concepts.get(part.code);
       const quantity = product(times, part.factor, part.quantity);
       if (!child) continue;
-      if (!isChapter(child, database)) addItem(child, part, quantity, path);
+      if (!isChapter(child, file)) addItem(child, part, quantity, path);
       else if (child.parts.length > 0) walk(child, quantity, path);
       else list.skip(part.line, titleOf(child), child.price ? 'subtotal' : 'note');
     }
@@ -78,6 +79,6 @@ export function readBc3(bytes: Buffer, currency: string): BudgetPreview {
     questions: [],
     table: null,
     lots: [],
-    indirectCost: database.indirectCost,
+    indirectCost: file.indirectCost,
   };
 }

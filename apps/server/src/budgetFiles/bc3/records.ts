@@ -1,37 +1,8 @@
 import { textCell, cellText } from '../files/cells';
 import { unreadable } from '../files/refusals';
 import { decodeText, mendAccents } from '../files/text';
-
-/** One child of a chapter, or one resource in an item's price. A number that cannot be read is NaN. */
-export interface Part {
-  code: string;
-  factor: number;
-  quantity: number;
-  /** The line of the file on which its record starts. */
-  line: number;
-}
-
-export interface Concept {
-  code: string;
-  /** How many # end its code: 1 marks a chapter and 2 the root. */
-  marks: number;
-  /** It has a ~C record, and is not only mentioned. */
-  defined: boolean;
-  unit: string;
-  summary: string;
-  text: string;
-  price: number;
-  isResource: boolean;
-  /** Measurements name it as a parent, which only a chapter is. */
-  measured: boolean;
-  parts: Part[];
-}
-
-export interface Database {
-  concepts: Map<string, Concept>;
-  indirectCost: number;
-  priceDecimals: number;
-}
+import type { Bc3File, Concept, Part } from './concepts';
+import { Namesakes } from './namesakes';
 
 const CERTIFICATE = '3';
 
@@ -59,14 +30,15 @@ function partsIn(fields: string[], line: number): Part[] {
 }
 
 /** Reads the records of a FIEBDC-3 file that decide its budget, and passes over the others. */
-export function readRecords(bytes: Buffer): Database {
+export function readRecords(bytes: Buffer): Bc3File {
   const isAnsi = /~V\|([^|~]*\|){4}\s*ANSI/i.test(bytes.toString('latin1', 0, 4_000));
   const source = mendAccents(decodeText(bytes, isAnsi ? 'cp1252' : 'cp850'));
-  const database: Database = { concepts: new Map(), indirectCost: 0, priceDecimals: 2 };
+  const file: Bc3File = { concepts: new Map(), indirectCost: 0, priceDecimals: 2 };
+  const namesakes = new Namesakes();
 
   function concept(marked = ''): Concept {
     const code = prose(bareCode(marked));
-    const known = database.concepts.get(code) ?? {
+    const known = file.concepts.get(code) ?? {
       code,
       marks: 0,
       defined: false,
@@ -79,7 +51,7 @@ export function readRecords(bytes: Buffer): Database {
       parts: [],
     };
     known.marks = Math.max(known.marks, /#{0,2}$/.exec(marked)?.[0].length ?? 0);
-    database.concepts.set(code, known);
+    file.concepts.set(code, known);
     return known;
   }
 
@@ -90,8 +62,8 @@ export function readRecords(bytes: Buffer): Database {
     const type = fields[0]?.trim().toUpperCase();
     if (type === 'V' && fields[7]?.trim() === CERTIFICATE) throw unreadable('bc3_certificate');
     if (type === 'K') {
-      database.indirectCost = numberIn(subfields(fields[2])[0], 0) || 0;
-      database.priceDecimals =
+      file.indirectCost = numberIn(subfields(fields[2])[0], 0) || 0;
+      file.priceDecimals =
         Math.min(Math.trunc(Math.abs(numberIn(codes[6], 2))), 6) || (codes[6] === '0' ? 0 : 2);
     }
     if (type === 'C' && codes[0]) {
@@ -101,7 +73,8 @@ export function readRecords(bytes: Buffer): Database {
       own.summary = prose(fields[3]) || own.summary;
       own.price = numberIn(subfields(fields[4])[0], own.price);
       own.isResource = /^[123]$/.test(fields[6]?.trim() ?? '');
-      for (const synonym of codes.slice(1).filter(Boolean)) database.concepts.set(bareCode(synonym), own);
+      if (own.marks === 1) namesakes.noteTitle(own);
+      for (const synonym of codes.slice(1).filter(Boolean)) file.concepts.set(bareCode(synonym), own);
     }
     if ((type === 'D' || type === 'Y') && codes[0]) {
       const own = concept(codes[0]);
@@ -111,10 +84,12 @@ export function readRecords(bytes: Buffer): Database {
         line,
       );
       for (const part of listed) own.parts.push(Object.assign(part, { code: concept(part.code).code }));
+      namesakes.noteParts(own, listed, { appends: type === 'Y' });
     }
     if (type === 'T' && codes[0]) concept(codes[0]).text = prose(fields[2]);
     if (type === 'M' && codes[0] && codes[1]) concept(codes[0]).measured = true;
     line += record.split('\n').length - 1;
   }
-  return database;
+  namesakes.separate(file.concepts);
+  return file;
 }

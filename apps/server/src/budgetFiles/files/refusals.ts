@@ -10,6 +10,7 @@ const EXPLANATIONS: Record<UnreadableReason, string> = {
   bc3_certificate: 'The BC3 file is a payment certificate, not a budget.',
   bc3_no_budget: 'The BC3 file holds no budget.',
   bc3_loop: 'A concept of the BC3 file contains itself.',
+  bc3_shared_code: 'Different chapters of the BC3 file have the same code.',
 };
 
 /** `places` are the rows or codes at fault. */

@@ -40,6 +40,8 @@ export const importing = defineArea(
       bc3_certificate: 'This BC3 file is a payment certificate. Export the budget instead.',
       bc3_no_budget: 'This BC3 file has no chapters or items. Export the whole budget.',
       bc3_loop: 'Concept %{place} of this BC3 file contains itself. Correct it and export again.',
+      bc3_shared_code:
+        'Different chapters of this BC3 file have the code %{place}. Give each its own and export again.',
     },
     question: {
       columns: 'No items were found. Choose the columns for the description, quantity and price.',
@@ -98,6 +100,7 @@ export const importing = defineArea(
       subtotal: 'Subtotal or total',
       markup: 'Overhead, profit or tax',
       breakdown: 'Part of an item’s price',
+      measurement: 'Part of an item’s measurements',
       no_description: 'No description',
       no_quantity: 'No quantity',
       no_price: 'No price',
@@ -205,6 +208,8 @@ export const importing = defineArea(
       bc3_certificate: 'Este BC3 es una certificación. Exporta el presupuesto.',
       bc3_no_budget: 'Este BC3 no tiene capítulos ni partidas. Exporta el presupuesto completo.',
       bc3_loop: 'El concepto %{place} de este BC3 se contiene a sí mismo. Corrígelo y exporta de nuevo.',
+      bc3_shared_code:
+        'Varios capítulos de este BC3 tienen el código %{place}. Da a cada uno el suyo y exporta de nuevo.',
     },
     question: {
       columns: 'No se encontraron partidas. Elige las columnas de la descripción, la cantidad y el precio.',
@@ -262,6 +267,7 @@ export const importing = defineArea(
       subtotal: 'Subtotal o total',
       markup: 'Indirectos, utilidad o impuestos',
       breakdown: 'Desglose de un precio',
+      measurement: 'Medición de una partida',
       no_description: 'Sin descripción',
       no_quantity: 'Sin cantidad',
       no_price: 'Sin precio',

@@ -5,7 +5,15 @@ import { useFormat, useText } from '../../i18n';
 import { PagedTable } from './PagedTable';
 
 /** Rows that any budget has. The others may be items that the user meant to import. */
-const EXPECTED: SkippedRow['reason'][] = ['title', 'heading', 'note', 'subtotal', 'markup', 'breakdown'];
+const EXPECTED: SkippedRow['reason'][] = [
+  'title',
+  'heading',
+  'note',
+  'subtotal',
+  'markup',
+  'breakdown',
+  'measurement',
+];
 export const needsALook = ({ reason }: SkippedRow): boolean => !EXPECTED.includes(reason);
 
 export function SkippedTable({ rows }: { rows: SkippedRow[] }) {
