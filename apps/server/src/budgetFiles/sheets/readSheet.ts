@@ -6,6 +6,7 @@ import { columnsByContent, columnsByHeading, type Columns } from './columns';
 import { findDecimalMark } from './decimalMark';
 import { isAmbiguous } from './figures';
 import { markFooter } from './footer';
+import { joinMeasurements } from './measurements';
 import { settleOpenRows } from './openRows';
 import { rowFacts, tableRows, type TableRow } from './rowFacts';
 import { ownRole, type RoledRow } from './rowRoles';
@@ -64,6 +65,7 @@ export function readSheet(sheet: Sheet, choices: Choices): SheetReading {
   const rows = facts.map((row, at): RoledRow =>
     Object.assign(row, { role: ownRole(row, facts[at + 1], layout) }),
   );
+  joinMeasurements(rows);
   markFooter(rows);
   settleOpenRows(rows, { declaresKinds: columns.kind !== undefined });
 

@@ -71,6 +71,9 @@ export const DIRECT_TOTAL =
   /^(valor |total |subtotal |presupuesto )?(de )?(cost[oe]s? directos?|direct costs?|ejecucion material|pem)\b/;
 export const TOTAL_LABEL =
   /^(sub ?totale?s?|totale?s?|gran total|grand total|sumas?|suman|(valor|importe|monto|costo|presupuesto) total|base imponible|carried|brought forward)\b|\bsub ?total\b/;
+/** Under an item's measurements: "Total", "Total m3", "Total partida 1.2" or "Say". */
+export const MEASURED_TOTAL =
+  /^(sub ?total|total|suma|say|net)( (de|la|qty|quantity|cantidad|medicion|partida|item|\S{1,3}|\S*\d\S*))*$/;
 export const TAX_LABEL =
   /^(\d+ ?)*(% )?(iva|i v a|igv|i g v|itbis|itbms|isv|vat|gst|hst|(sales )?tax(es)?|impuestos?)\b/;
 export const MARKUP_LABEL =
