@@ -39,6 +39,10 @@ export const ERRORS = {
   too_many_uploads: [429, 'Too many photos are waiting for their session.'],
   file_unreadable: [422, 'The file could not be read.'],
   file_too_complex: [413, 'The file is past the limits of rows, memory or time.'],
+  report_too_large: [
+    413,
+    'Too many lines for one file. Choose a property, or only the lines that moved in a shorter period.',
+  ],
   too_large: [413, 'The request is too large.'],
   unsupported_type: [415, 'The content type is not supported.'],
   too_many_requests: [429, 'Too many requests. Try again shortly.'],

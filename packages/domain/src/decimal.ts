@@ -22,8 +22,14 @@ export function roundedProduct(a: number, b: number, divisor = 1): number {
 export const addExact = (a: number, b: number): number => new Big(a).plus(b).toNumber();
 export const subtractExact = (a: number, b: number): number => new Big(a).minus(b).toNumber();
 
+/** value × scale where that is plainly an integer, which floating point can tell for up to 15 digits. */
+export function wholeTimes(value: number, scale: number): number | undefined {
+  const whole = Math.round(value * scale);
+  return Math.abs(whole) < 1e15 && whole / scale === value ? whole : undefined;
+}
+
 export function hasAllowedDecimals(value: number): boolean {
-  if (Number.isInteger(value)) return true;
+  if (Number.isInteger(value) || wholeTimes(value, MICROS) !== undefined) return true;
   return Number.isFinite(value) && new Big(value).round(LIMITS.decimalPlaces).eq(value);
 }
 

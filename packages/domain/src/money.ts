@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import iso4217 from 'currency-codes';
-import { roundedProduct } from './decimal';
+import { roundedProduct, wholeTimes } from './decimal';
 import { LIMITS } from './limits';
 
 const DECIMALS = new Map(iso4217.data.map(({ code, digits }) => [code, digits]));
@@ -13,14 +13,14 @@ export const currencyDecimals = (currency: string): number => DECIMALS.get(curre
 
 /** A price as people write it, in minor units, keeping fractions of a cent. */
 export function toMinorUnits(major: number | string, currency: string): number {
-  return new Big(major)
-    .times(10 ** currencyDecimals(currency))
-    .round(LIMITS.decimalPlaces, Big.roundHalfUp)
-    .toNumber();
+  const scale = 10 ** currencyDecimals(currency);
+  const whole = typeof major === 'number' ? wholeTimes(major, scale) : undefined;
+  return whole ?? new Big(major).times(scale).round(LIMITS.decimalPlaces, Big.roundHalfUp).toNumber();
 }
 
 export function toMajorUnits(minor: number, currency: string): number {
-  return new Big(minor).div(10 ** currencyDecimals(currency)).toNumber();
+  const scale = 10 ** currencyDecimals(currency);
+  return Number.isSafeInteger(minor) ? minor / scale : new Big(minor).div(scale).toNumber();
 }
 
 export const lineAmount = (quantity: number, unitPrice: number): number =>

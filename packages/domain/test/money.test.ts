@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
@@ -72,4 +73,18 @@ describe('money', () => {
     expect(['1,5', '1.5', '1,', ',5', ' 12 '].map(parseTypedDecimal)).toEqual([1.5, 1.5, 1, 0.5, 12]);
     expect(['', ',', '1,234.5', '-1', '1e3'].map(parseTypedDecimal)).toEqual([null, null, null, null, null]);
   });
+});
+
+it('converts between major and minor units exactly as decimal arithmetic does', () => {
+  const decimal = fc
+    .tuple(fc.maxSafeInteger(), fc.nat(16), fc.nat(9))
+    .map(([digits, cut, places]) => Number(`${Math.trunc(digits / 10 ** cut)}e-${places}`));
+  fc.assert(
+    fc.property(decimal, (value) => {
+      expect(toMinorUnits(value, 'USD')).toBe(toMinorUnits(String(value), 'USD'));
+      expect(toMajorUnits(value, 'USD')).toBe(new Big(value).div(100).toNumber());
+      expect(hasAllowedDecimals(value)).toBe(new Big(value).round(6).eq(value));
+    }),
+    { seed: 1, numRuns: 5_000 },
+  );
 });

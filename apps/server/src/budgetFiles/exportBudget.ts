@@ -1,15 +1,19 @@
+import { REPORT_LIMITS } from '@progress/api';
 import { toMajorUnits } from '@progress/domain';
 import { liveLines } from '../budgets/lineRows';
 import { listModels } from '../budgets/models';
-import { connect, type StorageSettings } from '../database/connect';
 import type { Database } from '../database/tables';
+import { withOwnConnection } from '../jobs/ownConnection';
 import { sumOf } from '../ledger/ledger';
 import { readProject } from '../projects/openProject';
 import { sortedBy } from '../projects/ordering';
 import { readSnapshot } from '../projects/projectLock';
 import { liveProperties } from '../projects/propertyRows';
+import { requireWithin } from '../reports/limits';
+import { countUpTo } from '../reports/selection';
 import { moneyCells, toWorkbook, type Column } from '../reports/sheet';
 import { MODE_NAMES } from './modes';
+import { TERMS } from './revision/plan';
 import { LOT_SHEET_NAMES } from './sheets/readWorkbook';
 
 /** Every heading is one that the readers know. */
@@ -48,16 +52,19 @@ const WORDS = {
   },
 };
 
-interface ExportJob {
-  storage: StorageSettings;
+interface ExportRequest {
   projectId: string;
   language: keyof typeof WORDS;
 }
 
 async function readBudget(db: Database, projectId: string) {
+  requireWithin('lines', await countUpTo(db, liveLines(db, projectId), REPORT_LIMITS.lines + 1));
   return {
     project: await readProject(db, projectId),
-    lines: await liveLines(db, projectId).selectAll().orderBy('position').execute(),
+    lines: await liveLines(db, projectId)
+      .select([...TERMS, 'amount', 'propertyId', 'modelId'])
+      .orderBy('position')
+      .execute(),
     lots: await liveProperties(db, projectId).selectAll().execute(),
     models: await listModels(db, projectId),
   };
@@ -69,11 +76,8 @@ const LOT_WIDTHS = [14, 12, 40, 20];
 const columnsOf = (titles: string[], widths: number[], formats: Record<number, string> = {}): Column[] =>
   titles.map((title, at) => ({ title, width: widths[at], numFmt: formats[at] }));
 
-export async function exportBudget({ storage, projectId, language }: ExportJob): Promise<Buffer> {
-  const db = await connect(storage);
-  const { project, lines, lots, models } = await readSnapshot(db, (trx) =>
-    readBudget(trx, projectId),
-  ).finally(() => db.destroy());
+async function budgetWorkbook(db: Database, { projectId, language }: ExportRequest): Promise<Buffer> {
+  const { project, lines, lots, models } = await readSnapshot(db, (trx) => readBudget(trx, projectId));
   const words = WORDS[language];
   const { priceFormat, amountFormat } = moneyCells(project.currency);
   const money = (minor: number) => toMajorUnits(minor, project.currency);
@@ -116,3 +120,5 @@ export async function exportBudget({ storage, projectId, language }: ExportJob):
   };
   return toWorkbook(lots.length > 0 ? [budget, properties] : [budget]);
 }
+
+export const exportBudget = withOwnConnection(budgetWorkbook);

@@ -19,10 +19,13 @@ export const importHandlers = {
   },
 
   compareBudget: async ({ body, scope: { projectId } }, { storage }) =>
-    runJob('compareBudget', { storage, projectId, json: await buffer(body) }),
+    runJob('compareBudget', { storage, request: { projectId, json: await buffer(body) } }),
 
   importBudget: async ({ body, user, scope: { projectId } }, { storage, now }) =>
-    runJob('importBudget', { storage, projectId, json: await buffer(body), actorId: user.id, at: now() }),
+    runJob('importBudget', {
+      storage,
+      request: { projectId, json: await buffer(body), actorId: user.id, at: now() },
+    }),
 
   importLots: ({ body: { lots }, scope: { projectId } }, services) =>
     writeOpenProject(services, projectId, async (write) => {
@@ -34,7 +37,11 @@ export const importHandlers = {
 
   async exportBudget({ query: { language }, scope: { projectId }, reply }, { db, storage }) {
     const { name } = await readProject(db, projectId);
-    const workbook = await runJob('exportBudget', { storage, projectId, language });
+    const workbook = await runJob(
+      'exportBudget',
+      { storage, request: { projectId, language } },
+      'report_too_large',
+    );
     offerWorkbook(reply, [name]);
     return workbook;
   },

@@ -1,5 +1,12 @@
 import type { FileItem, RowNotice, SkippedRow, SkipReason } from '@progress/api';
-import { CHAPTER_SEPARATOR, LIMITS, lineAmount, toMinorUnits, type ProgressMode } from '@progress/domain';
+import {
+  CHAPTER_SEPARATOR,
+  hasAllowedDecimals,
+  LIMITS,
+  lineAmount,
+  toMinorUnits,
+  type ProgressMode,
+} from '@progress/domain';
 import Big from 'big.js';
 import { shorten } from './files/cells';
 import { sensibleMode } from './modes';
@@ -18,11 +25,8 @@ interface Found {
   modelName?: string;
 }
 
-const SCALE = 10 ** LIMITS.decimalPlaces;
 const allowedDecimals = (value: number) =>
-  Math.round(value * SCALE) / SCALE === value
-    ? value
-    : new Big(value).round(LIMITS.decimalPlaces, Big.roundHalfUp).toNumber();
+  hasAllowedDecimals(value) ? value : new Big(value).round(LIMITS.decimalPlaces, Big.roundHalfUp).toNumber();
 const short = (text: string) => shorten(text, LIMITS.shortText);
 
 /** Gathers what a reader finds, so that every item is one that a budget accepts and every other row is accounted for. */

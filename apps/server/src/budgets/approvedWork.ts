@@ -9,19 +9,24 @@ import type { Revision } from './lineRevisions';
 
 type StartedItem = Pick<ItemRow, 'id' | 'lineId' | 'approvedValue' | 'executedAmount'>;
 
-/** The items with approved progress of the revised lines, by line, the furthest advanced first. */
-export async function startedItems(db: Database, revisions: Revision[]): Promise<Map<string, StartedItem[]>> {
-  const items = await inChunks(
-    revisions.flatMap(({ before }) => before?.id ?? []),
-    (lineIds) =>
-      db
-        .selectFrom('item')
-        .select(['id', 'lineId', 'approvedValue', 'executedAmount'])
-        .where('lineId', 'in', lineIds)
-        .where('approvedValue', '>', 0)
-        .orderBy('approvedValue', 'desc')
-        .execute(),
-  );
+// Past this, reading all of a project's started items is quicker than looking up each line.
+const MANY_LINES = 2_000;
+
+/** By line, the items with approved progress of at least these lines, the furthest advanced first. */
+export async function startedItems(
+  db: Database,
+  projectId: string,
+  lineIds: string[],
+): Promise<Map<string, StartedItem[]>> {
+  const started = db
+    .selectFrom('item')
+    .select(['id', 'lineId', 'approvedValue', 'executedAmount'])
+    .where('approvedValue', '>', 0)
+    .orderBy('approvedValue', 'desc');
+  const items =
+    lineIds.length > MANY_LINES
+      ? await started.where('projectId', '=', projectId).where('version', '>', 0).execute()
+      : await inChunks(lineIds, (chunk) => started.where('lineId', 'in', chunk).execute());
   return groupBy(items, (item) => item.lineId);
 }
 

@@ -6,13 +6,14 @@ import { postRepricing } from '../ledger/repricing';
 import type { ProjectWrite } from '../projects/projectLock';
 import { executedChange, protectApprovedWork, startedItems } from './approvedWork';
 import { followLines } from './itemRows';
-import { EDITABLE_COLUMNS, reviseLines, type LineEdits } from './lineRevisions';
+import { editedColumns, reviseLines, type LineEdits } from './lineRevisions';
 import { listModels, modelAmong } from './models';
 import { storeTotals, totalsAfter } from './totals';
 
 async function checkedPlan(db: Database, projectId: string, edits: LineEdits) {
   const revisions = await reviseLines(db, projectId, edits);
-  const started = await startedItems(db, revisions);
+  const storedIds = revisions.flatMap(({ before }) => before?.id ?? []);
+  const started = await startedItems(db, projectId, storedIds);
   protectApprovedWork(revisions, started);
   return { revisions, started, totals: await totalsAfter(db, projectId, revisions) };
 }
@@ -47,8 +48,10 @@ export async function applyLineEdits(
   const changed = revisions.filter(({ before }) => before).map(({ after }) => after);
 
   await insertRows(trx, 'line', added);
-  await updateRows(trx, 'line', changed, [...EDITABLE_COLUMNS, 'version']);
-  await followLines(write);
+  const edited = editedColumns(revisions);
+  await updateRows(trx, 'line', changed, [...edited, 'version']);
+  if (added.length > 0 || edited.includes('propertyId') || edited.includes('removed'))
+    await followLines(write, { allNew: changed.length === 0 });
   await storeTotals(write, totals);
   await postRepricing(
     write,

@@ -3,7 +3,7 @@ import { foldText, priceLine } from '@progress/domain';
 import type { Database, LineRow } from '../database/tables';
 import { idSeries } from '../projects/ids';
 import { NAMED_IN_ERROR } from '../projects/uniqueNames';
-import { requireLines } from './lineRows';
+import { lastPosition, requireLines } from './lineRows';
 
 interface Placement {
   propertyId: string | null;
@@ -17,6 +17,8 @@ export interface LineEdits {
   add?: readonly AddedLine[];
   change?: readonly ChangedLine[];
   remove?: readonly string[];
+  /** Exactly the changed and removed lines, where the caller has read them in this same transaction. */
+  stored?: readonly LineRow[];
 }
 
 /** A line as it is stored, or null for a new one, and as it would be. */
@@ -25,7 +27,7 @@ export interface Revision {
   after: LineRow;
 }
 
-export const EDITABLE_COLUMNS = [
+const EDITABLE_COLUMNS = [
   'propertyId',
   'position',
   'code',
@@ -40,6 +42,12 @@ export const EDITABLE_COLUMNS = [
   'amount',
   'removed',
 ] as const;
+
+/** The columns in which any stored line changes. */
+export const editedColumns = (revisions: Revision[]): (keyof LineRow)[] =>
+  EDITABLE_COLUMNS.filter((column) =>
+    revisions.some(({ before, after }) => before && before[column] !== after[column]),
+  );
 
 /** Fills in what follows from a line's own fields. */
 function completed(line: Omit<LineRow, 'amount' | 'searchText'>): LineRow {
@@ -66,18 +74,14 @@ function completed(line: Omit<LineRow, 'amount' | 'searchText'>): LineRow {
 }
 
 async function draftAdded(db: Database, projectId: string, added: readonly AddedLine[]) {
-  const { last } = await db
-    .selectFrom('line')
-    .select((eb) => eb.fn.max<number | null>('position').as('last'))
-    .where('projectId', '=', projectId)
-    .executeTakeFirstOrThrow();
+  const last = await lastPosition(db, projectId);
   const nextId = idSeries();
   return added.map((line, index) => ({
     id: nextId(),
     projectId,
     modelId: line.modelId ?? null,
     propertyId: line.propertyId ?? null,
-    position: line.position ?? (last ?? 0) + index + 1,
+    position: line.position ?? last + index + 1,
     code: line.code,
     chapter: line.chapter,
     description: line.description,
@@ -95,14 +99,14 @@ async function draftAdded(db: Database, projectId: string, added: readonly Added
 export async function reviseLines(
   db: Database,
   projectId: string,
-  { add = [], change = [], remove = [] }: LineEdits,
+  { add = [], change = [], remove = [], stored }: LineEdits,
 ): Promise<Revision[]> {
-  const changes = new Map<string, Partial<LineRow>>(change.map(({ lineId, ...fields }) => [lineId, fields]));
+  const changes = new Map<string, Partial<LineRow>>(change.map((fields) => [fields.lineId, fields]));
   for (const lineId of remove) changes.set(lineId, { removed: 1 });
-  const stored = await requireLines(db, projectId, changes.keys());
+  const edited = stored ?? (await requireLines(db, projectId, changes.keys()));
   const drafts = [
     ...(await draftAdded(db, projectId, add)).map((draft) => ({ before: null, draft })),
-    ...stored.map((before) => ({ before, draft: { ...before, ...changes.get(before.id) } })),
+    ...edited.map((before) => ({ before, draft: Object.assign({}, before, changes.get(before.id)) })),
   ];
 
   // Before pricing, which would turn two negative numbers into a positive amount.

@@ -44,3 +44,12 @@ export const requireModelLine = (
     .where('id', '=', lineId)
     .where('modelId', '=', modelId)
     .executeTakeFirstOrThrow(() => new ApiError('not_found'));
+
+export async function lastPosition(db: Database, projectId: string): Promise<number> {
+  const { last } = await db
+    .selectFrom('line')
+    .select(({ fn }) => fn.max<number | null>('position').as('last'))
+    .where('projectId', '=', projectId)
+    .executeTakeFirstOrThrow();
+  return last ?? 0;
+}

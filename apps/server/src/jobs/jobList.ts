@@ -1,6 +1,5 @@
 /** Work too heavy for the server's own thread. Each is one async function of one plain-data argument. */
 export const JOBS = {
-  // name: async () => (await import('../capability/file')).theFunction,
   previewBudgetFile: async () => (await import('../budgetFiles/previewJobs')).previewBudgetFile,
   previewLotFile: async () => (await import('../budgetFiles/previewJobs')).previewLotFile,
   compareBudget: async () => (await import('../budgetFiles/revision/importJobs')).compareBudget,

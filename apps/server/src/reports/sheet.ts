@@ -40,8 +40,8 @@ export function moneyCells(currency: string) {
 function keepAsText(rows: CellValue[][], cells: Map<string, Partial<Cell>>): void {
   rows.forEach((values, row) =>
     values.forEach((value, column) => {
-      if (typeof value !== 'string' || !/^#|_x/.test(value)) return;
-      const text = value.replace(/_(?=x[\da-fA-F]{4}_)/g, '_x005F_');
+      if (typeof value !== 'string' || !/^#|_x/i.test(value)) return;
+      const text = value.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
       cells.set(`${row},${column}`, { ...cells.get(`${row},${column}`), richText: [{ text }] });
     }),
   );
@@ -61,7 +61,11 @@ function toSheet({ name, heading, columns, rows, boldRows = [] }: Table): WriteS
   keepAsText(allRows, cells);
   return {
     name,
-    columns,
+    // The library merges a column's format into its style for every cell, unless it is there already.
+    columns: columns.map(({ width, style, numFmt }) => ({
+      width,
+      style: numFmt ? { ...style, numFmt } : style,
+    })),
     rows: allRows,
     cells,
     freezePane: { rows: firstRow },

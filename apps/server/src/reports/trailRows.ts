@@ -10,6 +10,7 @@ export async function trailRows(db: Database, selection: Selection) {
     // The session remembers only its last decision; the ledger keeps the approval through a reversal.
     .innerJoin('ledger as approval', (join) =>
       join
+        .on('approval.projectId', '=', selection.projectId)
         .onRef('approval.itemId', '=', 'ledger.itemId')
         .onRef('approval.entryId', '=', 'ledger.entryId')
         .on('approval.kind', '=', 'approval'),

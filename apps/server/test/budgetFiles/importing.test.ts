@@ -187,6 +187,30 @@ test.each(['en', 'es'])(
   },
 );
 
+test('an export changes no text when it comes back, whatever the text holds', async () => {
+  const texts = ['Two\r\nlines', 'Old\rbreak', '_x0041_', '_X0041_x0042_', '#N/A', 'Bell\u0007', '&#65; 🧱'];
+  const items = texts.map((text) => ({
+    code: text,
+    chapter: text,
+    description: text,
+    mode: 'percent',
+    unitPrice: 1,
+  }));
+  const project = await seedProject(admin, { items });
+  const body = Buffer.from(await admin.call('exportBudget', { params: project.params }));
+  const { items: lines } = await admin.call('previewBudgetFile', { query: { currency: 'USD' }, body });
+
+  expect(lines.map((line) => line.description)).toEqual([
+    'Two\nlines',
+    'Old\nbreak',
+    ...texts.slice(2, 5),
+    'Bell',
+    texts[6],
+  ]);
+  expect(await importInto(project, { lines })).toMatchObject({ unchanged: texts.length });
+  expect(await itemsOf(project)).toMatchObject(items);
+});
+
 test('a lot list adds the lots that are new, on their house models', async () => {
   const project = await seedProject(admin, { lots: ['A-1'] });
   const body = Buffer.from('Lot,Model\na-1,Other\nA-2,MODEL A\nA-3,Model B');

@@ -1,4 +1,5 @@
 import { read, utils } from '@e965/xlsx';
+import { REPORT_LIMITS } from '@progress/api';
 import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { units, sharedOffice } from '../support/budgetFixtures';
@@ -126,4 +127,24 @@ test('files too large for the server’s own thread come out whole', async () =>
   const report = await download(site, 'report', { format: 'xlsx' });
   expect(filled(report.rows.at(-1))).toEqual(['Total', 1_200, 0, 600, 600, 600]);
   expect((await download(site, 'trail')).rows.filter((row) => row[1] === 'Approval').length).toBe(600);
+});
+
+test('a report past the limit is refused, and one of its properties is not', async () => {
+  const site = await office.open({ type: 'housing', items: [] });
+  const { params } = site;
+  const model = await office.admin.call('addModel', { params, body: { name: 'Tower' } });
+  const lines = Array.from({ length: 500 }, () => units(2, 100));
+  await office.admin.call('addModelLines', { params: { ...params, modelId: model.id }, body: lines });
+  const lots = Array.from({ length: REPORT_LIMITS.lines / 500 + 1 }, (_, at) => ({
+    code: `${at}`,
+    modelId: model.id,
+  }));
+  const [lot] = await office.admin.call('addProperties', { params, body: lots });
+  const report = (query) => office.admin.call('getReport', { params, query });
+
+  await expect(report({})).rejects.toMatchObject({
+    code: 'report_too_large',
+    details: { limit: REPORT_LIMITS.lines },
+  });
+  expect((await report({ propertyId: lot.id })).lines).toHaveLength(500);
 });

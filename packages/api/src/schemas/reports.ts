@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { mode } from './budgets';
 import { calendarDate, flagParam, id, instant, language, pageQuery, uuid } from './common';
 
+/** The most that one report, exported budget or trail lists. */
+export const REPORT_LIMITS = { lines: 250_000, trailRows: 100_000 } as const;
+
 /**
  * `reallocation`: a reversal changed what another approved entry contributes.
  * `adjustment`: a budget edit changed what an approved entry is worth.

@@ -19,9 +19,10 @@ export interface Sheet {
   commaSeparated: boolean;
 }
 
-const INVISIBLE = /[\0-\x08\x0b-\x1f\u200b\ufeff\p{Surrogate}]/gu;
+const INVISIBLE = /\r\n|[\0-\x08\x0b-\x1f\u200b\ufeff\p{Surrogate}]/gu;
+const visible = (control: string) => (control.startsWith('\r') ? '\n' : '');
 
-export const textCell = (text: string): Cell => text.replace(INVISIBLE, '').trim() || undefined;
+export const textCell = (text: string): Cell => text.replace(INVISIBLE, visible).trim() || undefined;
 
 export const cellText = (cell: Cell): string => (typeof cell === 'object' ? cell.shown() : (cell ?? ''));
 

@@ -1,7 +1,7 @@
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 
-const UNICODE = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be'];
+const UNICODE = ['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be'];
 
 /** The text of a file that is in Unicode or in the given code page. */
 export function decodeText(bytes: Buffer, codePage: 'cp1252' | 'cp850'): string {

@@ -1,4 +1,5 @@
 import type { AddedLine, ChangedLine, LineEdits } from '../../budgets/lineRevisions';
+import type { LineRow } from '../../database/tables';
 import { outcomeOf } from './comparison';
 import type { Step } from './plan';
 
@@ -13,6 +14,7 @@ export function editsFor(steps: Step[], lastPosition: number, keepProtected: boo
   const add: AddedLine[] = [];
   const change: ChangedLine[] = [];
   const remove: string[] = [];
+  const stored: LineRow[] = [];
 
   steps.forEach((step, at) => {
     const { owner, before, after } = step;
@@ -22,10 +24,12 @@ export function editsFor(steps: Step[], lastPosition: number, keepProtected: boo
     if (!before) {
       // The spread comes last: Node 20 is ten times slower where new keys follow one.
       if (after) add.push({ propertyId: owner.propertyId, modelId: owner.modelId, position, ...after });
-    } else if (!after) {
-      if (!stays) remove.push(before.id);
-    } else if (!stays) change.push({ ...after, lineId: before.id, position });
-    else if (position !== before.position) change.push({ lineId: before.id, position });
+      return;
+    }
+    if (stays && (!after || position === before.position)) return;
+    stored.push(before);
+    if (after) change.push({ lineId: before.id, position, ...(!stays && after) });
+    else remove.push(before.id);
   });
-  return { add, change, remove };
+  return { add, change, remove, stored };
 }

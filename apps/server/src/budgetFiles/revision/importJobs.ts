@@ -1,7 +1,8 @@
-import { ApiError, budgetImport, type BudgetComparison, type BudgetImport } from '@progress/api';
+import { ApiError, budgetImport, type BudgetImport } from '@progress/api';
+import { z } from 'zod';
 import { applyLineEdits } from '../../budgets/lineEdits';
-import { connect, type StorageSettings } from '../../database/connect';
-import type { Database } from '../../database/tables';
+import { lastPosition } from '../../budgets/lineRows';
+import { withOwnConnection } from '../../jobs/ownConnection';
 import { writeOpenProject } from '../../projects/openProject';
 import { readSnapshot } from '../../projects/projectLock';
 import { NAMED_IN_ERROR } from '../../projects/uniqueNames';
@@ -9,11 +10,14 @@ import { compare } from './comparison';
 import { editsFor } from './edits';
 import { planImport } from './plan';
 
-interface ImportJob {
-  storage: StorageSettings;
+interface Upload {
   projectId: string;
   /** A `budgetImport`, as JSON. */
   json: Buffer;
+}
+interface Author {
+  actorId: string;
+  at: number;
 }
 
 function parseJson(json: Buffer): unknown {
@@ -25,7 +29,7 @@ function parseJson(json: Buffer): unknown {
 }
 
 function parseRequest(json: Buffer): BudgetImport {
-  const { data, error } = budgetImport.safeParse(parseJson(json));
+  const { data, error } = z.compile(budgetImport).safeParse(parseJson(json));
   if (error) {
     const issues = error.issues.slice(0, NAMED_IN_ERROR);
     throw new ApiError('invalid_request', {
@@ -41,41 +45,24 @@ function parseRequest(json: Buffer): BudgetImport {
   return data;
 }
 
-async function lastPosition(db: Database, projectId: string): Promise<number> {
-  const { last } = await db
-    .selectFrom('line')
-    .select(({ fn }) => fn.max<number | null>('position').as('last'))
-    .where('projectId', '=', projectId)
-    .executeTakeFirstOrThrow();
-  return last ?? 0;
-}
-
-export async function compareBudget({ storage, projectId, json }: ImportJob): Promise<BudgetComparison> {
+export const compareBudget = withOwnConnection(async (db, { projectId, json }: Upload) => {
   const request = parseRequest(json);
-  const db = await connect(storage);
-  return readSnapshot(db, async (trx) =>
-    compare(trx, projectId, await planImport(trx, projectId, request)),
-  ).finally(() => db.destroy());
-}
+  return readSnapshot(db, async (trx) => compare(trx, projectId, await planImport(trx, projectId, request)));
+});
 
-export async function importBudget({
-  storage,
-  projectId,
-  json,
-  actorId,
-  at,
-}: ImportJob & { actorId: string; at: number }): Promise<BudgetComparison> {
-  const request = parseRequest(json);
-  const db = await connect(storage);
-  return writeOpenProject({ db, now: () => at }, projectId, async (write) => {
-    const plan = await planImport(write.trx, projectId, request);
-    const comparison = await compare(write.trx, projectId, plan);
-    if (request.budgetStamp !== undefined && request.budgetStamp !== comparison.budgetStamp) {
-      throw new ApiError('budget_changed');
-    }
-    await plan.owners.storeNew(write);
-    const edits = editsFor(plan.steps, await lastPosition(write.trx, projectId), request.keepProtected);
-    await applyLineEdits(write, actorId, edits);
-    return comparison;
-  }).finally(() => db.destroy());
-}
+export const importBudget = withOwnConnection(
+  async (db, { projectId, json, actorId, at }: Upload & Author) => {
+    const request = parseRequest(json);
+    return writeOpenProject({ db, now: () => at }, projectId, async (write) => {
+      const plan = await planImport(write.trx, projectId, request);
+      const comparison = await compare(write.trx, projectId, plan);
+      if (request.budgetStamp !== undefined && request.budgetStamp !== comparison.budgetStamp) {
+        throw new ApiError('budget_changed');
+      }
+      await plan.owners.storeNew(write);
+      const edits = editsFor(plan.steps, await lastPosition(write.trx, projectId), request.keepProtected);
+      await applyLineEdits(write, actorId, edits);
+      return comparison;
+    });
+  },
+);

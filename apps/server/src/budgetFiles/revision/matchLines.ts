@@ -33,6 +33,7 @@ const chapterName = ({ chapter }: Owned) => wordsOf(chapter.replace(/(^|› )[\d
 
 /** From surest to loosest. A code alone never matches, since many codes are only running numbers. */
 const LIKENESSES: Likeness[] = [
+  { key: (line) => joined(line.chapter, line.description), onlyOne: true },
   { key: (line) => joined(line.chapter, line.code, line.description, line.quantity, line.unitPrice) },
   { key: (line) => joined(chapterName(line), wordsOf(line.description), line.quantity, line.unitPrice) },
   { key: (line) => joined(line.chapter, line.code, line.description) },

@@ -1,19 +1,19 @@
 import type { BudgetImport, ImportLine, NewLine } from '@progress/api';
 import { checkItemEdit, executedAt, priceLine, type EditRefusal } from '@progress/domain';
+import { startedItems } from '../../budgets/approvedWork';
 import { liveLines } from '../../budgets/lineRows';
-import type { Database } from '../../database/tables';
+import type { Database, LineRow } from '../../database/tables';
 import { sumOf } from '../../ledger/ledger';
-import { groupBy } from '../../projects/ordering';
+import { cellText, textCell } from '../files/cells';
 import { matchLines } from './matchLines';
 import { Owners, type Owner } from './owners';
 
 export type Terms = NewLine & { amount: number };
-type StoredLine = Terms & { id: string; position: number };
 
 /** What an import does to one line. With a refusal, the line stays as it is. */
 export interface Step {
   owner: Owner;
-  before: StoredLine | null;
+  before: LineRow | null;
   after: Terms | null;
   executedChange: number;
   refusal: EditRefusal | null;
@@ -27,35 +27,26 @@ export interface Plan {
 
 export const TERMS = ['code', 'chapter', 'description', 'mode', 'unit', 'quantity', 'unitPrice'] as const;
 
-function termsOf(line: ImportLine, before: StoredLine | undefined): Terms {
+/** A spreadsheet cell keeps neither the kind of a line break nor invisible characters, and losing them is no edit. */
+const readsAs = (stored: string, read: string) => stored === read || cellText(textCell(stored)) === read;
+
+function termsOf(line: ImportLine, before: LineRow | undefined): Terms {
   const mode = before && !line.modeChosen ? before.mode : line.mode;
   const priced = priceLine({ mode, unit: line.unit, quantity: line.quantity, unitPrice: line.unitPrice });
   // "M2" for "m2" is not a new unit, and must not hold up a line that has progress.
   if (before?.unit && priced.unit?.toLowerCase() === before.unit.toLowerCase()) priced.unit = before.unit;
-  return { code: line.code, chapter: line.chapter, description: line.description, ...priced };
+  const text = (term: 'code' | 'chapter' | 'description') =>
+    before && readsAs(before[term], line[term]) ? before[term] : line[term];
+  const { unit, quantity, unitPrice, amount } = priced;
+  const [code, chapter, description] = [text('code'), text('chapter'), text('description')];
+  return { code, chapter, description, mode, unit, quantity, unitPrice, amount };
 }
 
 async function storedLines(db: Database, projectId: string, owners: Owners, scope: Set<Owner>) {
-  const rows = await liveLines(db, projectId)
-    .select([...TERMS, 'amount', 'id', 'position', 'propertyId', 'modelId'])
-    .orderBy('position')
-    .execute();
+  const rows = await liveLines(db, projectId).selectAll().orderBy('position').execute();
   return rows
     .map((row) => Object.assign(row, { ownerKey: owners.byId(row).key }))
     .filter((row) => scope.has(owners.byId(row)));
-}
-
-/** The items with approved progress, by line, the furthest advanced first. */
-async function approvedWork(db: Database, projectId: string) {
-  const items = await db
-    .selectFrom('item')
-    .select(['lineId', 'approvedValue', 'executedAmount'])
-    .where('projectId', '=', projectId)
-    .where('version', '>', 0)
-    .where('approvedValue', '>', 0)
-    .orderBy('approvedValue', 'desc')
-    .execute();
-  return groupBy(items, (item) => item.lineId);
 }
 
 /** A revision reaches only the owners that it names, so one lot's budget never removes another's. */
@@ -76,9 +67,13 @@ export async function planImport(db: Database, projectId: string, request: Budge
   const { incoming, scope } = place(request, owners);
   const stored = request.action === 'revise' ? await storedLines(db, projectId, owners, scope) : [];
   const pairs = matchLines(stored, incoming);
-  const approved = await approvedWork(db, projectId);
+  const approved = await startedItems(
+    db,
+    projectId,
+    stored.map((line) => line.id),
+  );
 
-  function step(owner: Owner, before: StoredLine | null, after: Terms | null): Step {
+  function step(owner: Owner, before: LineRow | null, after: Terms | null): Step {
     const items = (before && approved.get(before.id)) ?? [];
     const furthest = items[0]?.approvedValue;
     if (!before || !furthest) return { owner, before, after, refusal: null, executedChange: 0 };
