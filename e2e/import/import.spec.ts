@@ -57,7 +57,7 @@ test('a workbook is previewed, adjusted and imported, and its export changes not
   ]);
 
   const download = page.waitForEvent('download');
-  await page.getByRole('link', { name: 'Export' }).click();
+  await page.getByRole('button', { name: 'Export' }).click();
   const buffer = await readFile(await (await download).path());
   await page.getByRole('link', { name: 'Import', exact: true }).click();
   await chooseSource(page, { name: 'export.xlsx', buffer });

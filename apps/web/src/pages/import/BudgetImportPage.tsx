@@ -1,3 +1,4 @@
+import { IMPORT_LIMITS } from '@progress/api';
 import { Button, Card, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { Link, useSearchParams } from 'react-router';
@@ -40,6 +41,7 @@ export default function BudgetImportPage() {
           <SourcePicker
             accept=".xlsx,.xlsm,.xls,.ods,.csv,.tsv,.txt,.bc3"
             formats=".xlsx, .xls, .csv, .bc3"
+            mostRows={IMPORT_LIMITS.rows}
             onSource={file.open}
           />
           <ReadingStatus file={file} />

@@ -53,7 +53,7 @@ export function DifferenceTable({ label, list: { count, rows }, currency }: Prop
     cell: (row) => <Term row={row} of={of} />,
   });
   const columns: TableColumn<Difference>[] = [
-    { heading: t('terms.item'), cell: (row) => <Name row={row} /> },
+    { heading: t('terms.item'), cell: (row) => <Name row={row} />, isName: true },
     term(t('importing.budgetColumn.mode'), ({ mode }) => t(`terms.mode.${mode}`), false),
     term(t('terms.quantity'), ({ quantity, unit }) => format.quantity(quantity, unit)),
     term(t('terms.unitPrice'), ({ unitPrice }) => format.unitPrice(unitPrice, currency)),

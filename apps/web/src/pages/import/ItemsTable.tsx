@@ -74,6 +74,7 @@ export function ItemsTable({ items, currency, onChange }: Props) {
         columns={[
           {
             heading: t('terms.item'),
+            isName: true,
             cell: (item) => <LineName line={item} owner={item.propertyCode ?? item.modelName} />,
           },
           {

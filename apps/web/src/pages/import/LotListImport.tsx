@@ -1,5 +1,5 @@
 import { LOT_COLUMNS, type Lot, type LotPreview, type Project } from '@progress/api';
-import { blockOfCode, propertyKind } from '@progress/domain';
+import { blockOfCode, LIMITS, propertyKind } from '@progress/domain';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { callRoute } from '../../api/callRoute';
 import { useRouteMutation } from '../../api/hooks';
@@ -17,7 +17,7 @@ import { useFilePreview } from './useFilePreview';
 function LotTabs({ preview: { lots, skipped }, label }: { preview: LotPreview; label: string }) {
   const t = useText();
   const columns = [
-    { heading: t('importing.lotColumn.code'), cell: (lot: Lot) => lot.code },
+    { heading: t('importing.lotColumn.code'), cell: (lot: Lot) => lot.code, isName: true },
     { heading: t('importing.lotColumn.block'), cell: (lot: Lot) => lot.block ?? blockOfCode(lot.code) },
     { heading: t('importing.lotColumn.description'), cell: (lot: Lot) => lot.description },
     { heading: t('importing.lotColumn.model'), cell: (lot: Lot) => lot.modelName },
@@ -62,6 +62,7 @@ export function LotListImport({ project, onDone }: { project: Project; onDone: (
       <SourcePicker
         accept=".xlsx,.xlsm,.xls,.ods,.csv,.tsv,.txt"
         formats=".xlsx, .xls, .csv"
+        mostRows={LIMITS.propertiesPerRequest}
         onSource={file.open}
       />
       <ReadingStatus file={file} />

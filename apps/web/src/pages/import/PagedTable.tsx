@@ -7,6 +7,8 @@ export interface TableColumn<Row> {
   heading: string;
   cell: (row: Row) => ReactNode;
   isFigure?: boolean;
+  /** It names its row, and heads it where a narrow window stacks the cells. */
+  isName?: boolean;
 }
 
 interface Props<Row> {
@@ -27,7 +29,7 @@ export function PagedTable<Row>({ label, rows, columns, minWidth }: Props<Row>) 
   const classOf = ({ isFigure }: TableColumn<Row>) => (isFigure ? 'figure' : undefined);
   return (
     <Stack gap="xs">
-      <TableCard label={label} minWidth={minWidth}>
+      <TableCard label={label} minWidth={minWidth} stacked>
         <Table.Thead>
           <Table.Tr>
             {columns.map((column) => (
@@ -41,7 +43,11 @@ export function PagedTable<Row>({ label, rows, columns, minWidth }: Props<Row>) 
           {rows.slice((page - 1) * PAGE_ROWS, page * PAGE_ROWS).map((row, index) => (
             <Table.Tr key={index}>
               {columns.map((column) => (
-                <Table.Td key={column.heading} className={classOf(column)}>
+                <Table.Td
+                  key={column.heading}
+                  className={column.isName ? 'row-name' : classOf(column)}
+                  data-label={column.isName ? undefined : column.heading}
+                >
                   {column.cell(row)}
                 </Table.Td>
               ))}

@@ -3,7 +3,17 @@ import { Alert, Progress, Stack, Text } from '@mantine/core';
 import { AlertCircle } from 'react-feather';
 import { ErrorAlert } from '../../components/ErrorAlert';
 import { useText } from '../../i18n';
+import type { Translate } from '../../i18n/translate';
 import type { FilePreview } from './useFilePreview';
+
+function explain({ code, details = {} }: ApiError, t: Translate): string | undefined {
+  const { reason, limit = 0, codes = [] } = details;
+  if (code === 'file_unreadable')
+    return t(`importing.unreadable.${reason as UnreadableReason}`, { place: codes.join(', ') });
+  if (code === 'file_too_complex' && (reason === 'rows' || reason === 'lots'))
+    return t('importing.source.tooManyRows', { limit });
+  return undefined;
+}
 
 /** The upload's progress, or why the file was refused. */
 export function ReadingStatus({ file }: { file: FilePreview<unknown> }) {
@@ -18,13 +28,12 @@ export function ReadingStatus({ file }: { file: FilePreview<unknown> }) {
       </Stack>
     );
   }
-  if (!(error instanceof ApiError) || error.code !== 'file_unreadable') {
-    return <ErrorAlert error={error} onRetry={error instanceof ApiError ? undefined : file.retry} />;
-  }
-  const reason = error.details?.reason as UnreadableReason;
-  return (
+  const refusal = error instanceof ApiError && explain(error, t);
+  return refusal ? (
     <Alert color="red" icon={<AlertCircle size={18} />}>
-      {t(`importing.unreadable.${reason}`, { place: error.details?.codes?.join(', ') ?? '' })}
+      {refusal}
     </Alert>
+  ) : (
+    <ErrorAlert error={error} onRetry={error instanceof ApiError ? undefined : file.retry} />
   );
 }

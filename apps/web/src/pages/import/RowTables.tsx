@@ -29,7 +29,7 @@ export function SkippedTable({ rows }: { rows: SkippedRow[] }) {
       minWidth={480}
       columns={[
         { heading: t('importing.row'), cell: ({ row }) => row },
-        { heading: t('importing.content'), cell: ({ text }) => text },
+        { heading: t('importing.content'), cell: ({ text }) => text, isName: true },
         {
           heading: t('importing.why'),
           cell: (row) => (
@@ -52,7 +52,7 @@ export function NoticeTable({ rows, currency }: { rows: RowNotice[]; currency: s
       rows={rows}
       columns={[
         { heading: t('importing.row'), cell: ({ row }) => row },
-        { heading: t('terms.item'), cell: ({ text }) => text },
+        { heading: t('terms.item'), cell: ({ text }) => text, isName: true },
         {
           heading: t('importing.why'),
           cell: ({ reason, statedAmount }) =>
@@ -88,7 +88,7 @@ export function ChapterTable({
       rows={rows}
       minWidth={420}
       columns={[
-        { heading: t('terms.chapter'), cell: ({ chapter }) => chapter || t('terms.noChapter') },
+        { heading: t('terms.chapter'), cell: ({ chapter }) => chapter || t('terms.noChapter'), isName: true },
         { heading: t('importing.tab.items'), cell: ({ count }) => number(count), isFigure: true },
         { heading: t('terms.amount'), cell: ({ amount }) => money(amount, currency), isFigure: true },
       ]}

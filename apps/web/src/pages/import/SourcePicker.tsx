@@ -8,12 +8,13 @@ import { PastedCells } from './PastedCells';
 interface Props {
   accept: string;
   formats: string;
+  mostRows: number;
   onSource: (file: File | null) => void;
 }
 
 const megabytes = IMPORT_LIMITS.fileBytes / MEGABYTE;
 
-export function SourcePicker({ accept, formats, onSource }: Props) {
+export function SourcePicker({ accept, formats, mostRows, onSource }: Props) {
   const t = useText();
   const [way, setWay] = useState('file');
   const [file, setFile] = useState<File | null>(null);
@@ -62,7 +63,7 @@ export function SourcePicker({ accept, formats, onSource }: Props) {
             )}
           </FileButton>
           <Text size="sm" c={file ? undefined : 'dimmed'} style={{ overflowWrap: 'anywhere' }}>
-            {file?.name ?? t('importing.source.limits', { formats, megabytes, rows: IMPORT_LIMITS.rows })}
+            {file?.name ?? t('importing.source.limits', { formats, megabytes, rows: mostRows })}
           </Text>
         </Group>
       )}
