@@ -8,7 +8,7 @@ import { I18n } from 'i18n-js';
 import { createTranslate, type Language } from './translate';
 
 /** The phone's region, which decides how numbers look whatever the app's language. */
-export interface Region {
+interface Region {
   regionCode: string | null;
   decimalSeparator: string | null;
   digitGroupingSeparator: string | null;

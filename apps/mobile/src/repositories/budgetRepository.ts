@@ -1,5 +1,6 @@
 import { combinePending, itemIdFor, lineIdOf, may, type ProgressMode } from '@progress/domain';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { builtOnce } from '@/db/builtOnce';
 import { isAmong } from '@/db/bulk';
 import type { Reader } from '@/db/database';
 import {
@@ -34,8 +35,16 @@ export interface LocalItem {
   pendingValue: number;
 }
 
+const projectQuery = builtOnce((db) =>
+  db
+    .select()
+    .from(projects)
+    .where(eq(projects.id, sql.placeholder('projectId')))
+    .prepare(),
+);
+
 export async function readProject(db: Reader, projectId: string): Promise<LocalProject | null> {
-  return (await db.select().from(projects).where(eq(projects.id, projectId)).get()) ?? null;
+  return (await projectQuery(db).get({ projectId })) ?? null;
 }
 
 /** Whether Start progress is offered. */
@@ -46,9 +55,18 @@ export function listProperties(db: Reader, projectId: string): Promise<LocalProp
   return db.select().from(properties).where(eq(properties.projectId, projectId)).orderBy(properties.sortKey);
 }
 
+const propertyQuery = builtOnce((db) =>
+  db
+    .select()
+    .from(properties)
+    .where(
+      and(eq(properties.projectId, sql.placeholder('projectId')), eq(properties.id, sql.placeholder('id'))),
+    )
+    .prepare(),
+);
+
 export async function readProperty(db: Reader, projectId: string, id: string): Promise<LocalProperty | null> {
-  const match = and(eq(properties.projectId, projectId), eq(properties.id, id));
-  return (await db.select().from(properties).where(match).get()) ?? null;
+  return (await propertyQuery(db).get({ projectId, id })) ?? null;
 }
 
 /** The whole project's totals for each full chapter path, in budget order. */

@@ -1,5 +1,6 @@
 import { isCapturable } from '@progress/domain';
 import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { builtOnce } from '@/db/builtOnce';
 import type { Reader } from '@/db/database';
 import {
   approvedPhotos,
@@ -13,12 +14,17 @@ import type { RouteParams } from '@/types/routes';
 import { listItems, readItem, readProject, readProperty } from './budgetRepository';
 import { findDraft, isDraft } from './draftRepository';
 
-const readSession = (db: Reader, sessionId: string) =>
-  db.select().from(sessions).where(eq(sessions.id, sessionId)).get();
+const sessionQuery = builtOnce((db) =>
+  db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare(),
+);
 
 /** A session with its project and property, without its entries. */
 export async function readSessionPlace(db: Reader, sessionId: string) {
-  const session = await readSession(db, sessionId);
+  const session = await sessionQuery(db).get({ sessionId });
   return session ? placeOf(db, session) : null;
 }
 
@@ -29,11 +35,10 @@ async function placeOf(db: Reader, session: LocalSession) {
   ]);
   return project && { session, project, property };
 }
-export type SessionPlace = NonNullable<Awaited<ReturnType<typeof readSessionPlace>>>;
 
 /** The items that a draft offers. */
 export async function readCaptureSheet(db: Reader, sessionId: string) {
-  const session = await readSession(db, sessionId);
+  const session = await sessionQuery(db).get({ sessionId });
   if (!session) return null;
   const [place, items] = await Promise.all([
     placeOf(db, session),

@@ -3,7 +3,8 @@ import { eq } from 'drizzle-orm';
 import type { Reader } from '@/db/database';
 import { properties, sessions } from '@/db/schema';
 import { listChaptersOf } from './browseRepository';
-import { hasGeneralWorks, listChapterTotals, readProject, readProperty } from './budgetRepository';
+import { hasGeneralWorks, readProject, readProperty } from './budgetRepository';
+import { readProjectChapters } from './chapterRepository';
 import { listApprovedPhotos } from './timelineRepository';
 import { readWorkTotals } from './workTotalsRepository';
 
@@ -21,7 +22,7 @@ export async function readProjectFrame(db: Reader, projectId: string) {
 export async function readSummary(db: Reader, projectId: string) {
   const { id, code, totalBudget, executedAmount, lastProgressAt } = properties;
   const [chapters, photos, work, hasGeneral, standings] = await Promise.all([
-    listChapterTotals(db, projectId),
+    readProjectChapters(db, projectId),
     listApprovedPhotos(db, projectId, LATEST_PHOTOS),
     readWorkTotals(db, projectId),
     hasGeneralWorks(db, projectId),
@@ -33,7 +34,7 @@ export async function readSummary(db: Reader, projectId: string) {
   ]);
   const places = [...standings.slice(0, 2).map((property) => property.id), ...(hasGeneral ? [null] : [])];
   return {
-    chapters: chapterTree(chapters),
+    chapters,
     photos,
     work,
     /** The longest without progress first. */

@@ -5,7 +5,7 @@ import type { Reader } from '@/db/database';
 import { approvedValues, budgetLines, entries, propertyKeyOf, sessions } from '@/db/schema';
 import { valuesThatFit, type WaitingValue } from './pendingRepository';
 
-export interface WorkTotal {
+interface WorkTotal {
   sessions: number;
   amount: number;
 }

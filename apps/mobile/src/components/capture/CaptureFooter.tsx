@@ -4,7 +4,7 @@ import { PillButton } from '@/components/shared/PillButton';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import { useDraftStore } from '@/store/draftStore';
-import { spacing } from '@/theme/tokens';
+import { spacing, TIGHT_TEXT_SCALE } from '@/theme/tokens';
 import { draftTotals, type DraftContents } from './draftFields';
 
 interface Props {
@@ -24,7 +24,7 @@ function RunningTotals({ contents, currency }: Omit<Props, 'onReview'>) {
   return (
     <View style={styles.totals} accessible>
       <AppText variant="section">{format.money(executedAmount, currency)}</AppText>
-      <AppText variant="caption" tone="muted">
+      <AppText variant="caption" tone="muted" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {t('capture.changedCount', { count: changedCount })}
       </AppText>
     </View>
@@ -42,7 +42,7 @@ export function CaptureFooter({ onReview, ...totals }: Props) {
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  totals: { flex: 1 },
-  review: { minWidth: '40%' },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  totals: { flexGrow: 100, maxWidth: '100%' },
+  review: { flexGrow: 1, minWidth: '36%' },
 });

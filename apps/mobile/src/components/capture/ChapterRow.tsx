@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { useText } from '@/i18n/useText';
-import { colors, pressedLook, spacing, TOUCH_TARGET } from '@/theme/tokens';
+import { colors, pressedLook, spacing, TOUCH_TARGET, TIGHT_TEXT_SCALE } from '@/theme/tokens';
 import type { ChapterHeading } from './itemRows';
 
 const DEEPEST_INDENT = 3;
@@ -33,11 +33,12 @@ export const ChapterRow = memo(function ChapterRow({ chapter, onFold }: Props) {
         variant="title"
         tone={depth === 0 ? undefined : 'muted'}
         numberOfLines={2}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         style={[styles.title, depth === 0 && styles.outermost]}
       >
         {title}
       </AppText>
-      <AppText variant="caption" tone="muted">
+      <AppText variant="caption" tone="muted" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {t('capture.itemCount', { count: itemCount })}
       </AppText>
     </Pressable>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { overlapsPending, remainingValue } from '@progress/domain';
-import { memo, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EntryPhotos } from '@/components/camera/EntryPhotos';
 import { AppText } from '@/components/shared/AppText';
 import { Banner } from '@/components/shared/Banner';
@@ -9,6 +9,7 @@ import { Card } from '@/components/shared/Card';
 import { RoundButton } from '@/components/shared/RoundButton';
 import type { LocalApprovedPhoto, LocalProject } from '@/db/schema';
 import { usePhotoIntake } from '@/hooks/usePhotoIntake';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import type { LocalItem } from '@/repositories/budgetRepository';
@@ -46,15 +47,17 @@ export const ItemCard = memo(function ItemCard({
   const navigation = useNavigation();
   const input = useDraftStore((draft) => draft.inputs[item.id]);
   const locked = useSiteStore((site) => site.lock !== null);
+  const isLargeText = useWindowDimensions().fontScale > 1.15;
   const photos = entry?.photos ?? [];
   const { underWay, openGallery } = usePhotoIntake({ sessionId, item, fence: project }, photos.length);
 
   const { text, note, typed, outdated } = fieldsOf(item, entry, input);
   const change = typed.kind === 'change' ? typed : null;
-  const onChange = useCallback(
-    (next: string) => enterInput(sessionId, item, { text: next }),
-    [sessionId, item],
-  );
+  const onChange = (next: string) => enterInput(sessionId, item, { text: next });
+  // The buttons are not drawn again for a keystroke, nor when the list reuses the card for another item.
+  const openNote = useSteadyCallback(() => onNote(item));
+  const pickPhotos = useSteadyCallback(openGallery);
+  const openCamera = useSteadyCallback(() => navigation.navigate('Camera', { sessionId, itemId: item.id }));
   const field = { item, text, typed, locked, onChange };
   const takesInput = remainingValue(item) > 0 || Boolean(entry ?? input);
 
@@ -77,7 +80,7 @@ export const ItemCard = memo(function ItemCard({
             {item.mode === 'percent' && <PercentSlider key={item.id} {...field} />}
             {change && overlapsPending(item, change.value) && <OverlapWarning mode={item.mode} />}
             <View style={styles.actions}>
-              <View style={styles.outcome} aria-live="polite">
+              <View style={isLargeText ? styles.outcomeAbove : styles.outcome} aria-live="polite">
                 {change && (
                   <>
                     <AppText variant="title">{format.money(change.executedAmount, project.currency)}</AppText>
@@ -97,21 +100,21 @@ export const ItemCard = memo(function ItemCard({
                 kind="tinted"
                 label={note ? t('capture.editNote') : t('capture.addNote')}
                 disabled={locked}
-                onPress={() => onNote(item)}
+                onPress={openNote}
               />
               <RoundButton
                 icon="image"
                 kind="tinted"
                 label={t('camera.gallery')}
                 disabled={locked}
-                onPress={openGallery}
+                onPress={pickPhotos}
               />
               <RoundButton
                 icon="camera"
                 kind={change && photos.length === 0 ? 'dark' : 'tinted'}
                 label={t('camera.open')}
                 disabled={locked}
-                onPress={() => navigation.navigate('Camera', { sessionId, itemId: item.id })}
+                onPress={openCamera}
               />
             </View>
             {note !== '' && (
@@ -139,6 +142,13 @@ const styles = StyleSheet.create({
   slot: { paddingBottom: spacing.md },
   card: { padding: spacing.lg - BORDER, borderWidth: BORDER, borderColor: colors.surface },
   changed: { borderColor: colors.indigo },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   outcome: { flex: 1 },
+  outcomeAbove: { width: '100%' },
 });

@@ -1,14 +1,13 @@
 import { mayBeUnfinished, remainingValue, type TypedValue } from '@progress/domain';
-import { memo, useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { Pressable, StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import { PillButton } from '@/components/shared/PillButton';
 import { TextField } from '@/components/shared/TextField';
 import { useRefusalText } from '@/hooks/useRefusalText';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import type { LocalItem } from '@/repositories/budgetRepository';
-import { colors, spacing } from '@/theme/tokens';
+import { colors, pressedLook, radii, spacing, TIGHT_TEXT_SCALE } from '@/theme/tokens';
 
 const LONGEST_TEXT = 20;
 
@@ -49,6 +48,7 @@ export function ValueField({ item, text, typed, locked, onChange }: ValueProps) 
       enterKeyHint="done"
       autoComplete="off"
       maxLength={LONGEST_TEXT}
+      maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
       readOnly={locked}
       error={refusal ? refusalText(item, refusal) : null}
       onChangeText={onChange}
@@ -57,39 +57,45 @@ export function ValueField({ item, text, typed, locked, onChange }: ValueProps) 
       style={[styles.figure, text === '' && styles.empty, locked && styles.locked]}
       suffix={
         <>
-          <AppText tone="muted" numberOfLines={1} style={styles.unit}>
+          <AppText
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            style={styles.unit}
+          >
             {byUnits ? item.unit : '%'}
           </AppText>
-          <FillButton byUnits={byUnits} highest={highest} locked={locked} onChange={onChange} />
+          <Pressable
+            role="button"
+            aria-label={t('capture.fill')}
+            disabled={locked}
+            onPress={() => onChange(String(highest).replace('.', format.decimalMark))}
+            style={({ pressed }) => [styles.fill, locked && styles.lockedFill, pressed && pressedLook]}
+          >
+            <AppText variant="title" tone={locked ? 'muted' : 'info'} maxFontSizeMultiplier={1.3}>
+              {byUnits ? t('capture.allUnits') : format.percent(1)}
+            </AppText>
+          </Pressable>
         </>
       }
     />
   );
 }
 
-type FillProps = Pick<ValueProps, 'locked' | 'onChange'> & { byUnits: boolean; highest: number };
-
-/** Paper's button is the costliest part of a card, so a keystroke leaves it alone. */
-const FillButton = memo(function FillButton({ byUnits, highest, locked, onChange }: FillProps) {
-  const t = useText();
-  const format = useFormat();
-  return (
-    <PillButton
-      compact
-      kind="secondary"
-      label={byUnits ? t('capture.allUnits') : format.percent(1)}
-      accessibilityLabel={t('capture.fill')}
-      disabled={locked}
-      onPress={() => onChange(String(highest).replace('.', format.decimalMark))}
-      style={styles.fill}
-    />
-  );
-});
-
 const styles = StyleSheet.create({
   figure: { paddingVertical: 0, fontSize: 20, fontWeight: '700', fontVariant: ['tabular-nums'] },
   empty: { fontWeight: '400' },
   locked: { color: colors.muted },
   unit: { maxWidth: '25%', paddingRight: spacing.md },
-  fill: { borderRadius: 0, borderTopRightRadius: 11, borderBottomRightRadius: 11 },
+  fill: {
+    minWidth: 64,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    borderTopRightRadius: radii.md - 1,
+    borderBottomRightRadius: radii.md - 1,
+    backgroundColor: colors.well,
+  },
+  lockedFill: { backgroundColor: colors.track },
 });

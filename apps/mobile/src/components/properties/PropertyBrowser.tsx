@@ -1,6 +1,6 @@
 import { foldText, propertyKind, searchMatcher } from '@progress/domain';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { EmptyCard } from '@/components/shared/EmptyCard';
@@ -9,6 +9,7 @@ import { SessionStatusPill } from '@/components/shared/SessionStatusPill';
 import { Unread } from '@/components/shared/Unread';
 import type { LocalProject, LocalProperty } from '@/db/schema';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useText } from '@/i18n/useText';
 import { hasGeneralWorks, listProperties } from '@/repositories/budgetRepository';
 import { DRAW_DISTANCE, listPadding, spacing } from '@/theme/tokens';
@@ -51,10 +52,7 @@ export function PropertyBrowser(props: Props) {
     setFilters({ ...NO_FILTERS, ...preset });
   }
   const { rows, columns, nowMs, chooseGrid, ...view } = usePropertyRows(properties, filters, kind === 'lot');
-  // One function for good, so that a cell is drawn again only when its own property changes.
-  const newestChoice = useRef(onChoose);
-  useLayoutEffect(() => void (newestChoice.current = onChoose));
-  const choose = useCallback((propertyId: string) => newestChoice.current(propertyId), []);
+  const choose = useSteadyCallback(onChoose);
   if (!all || hasGeneral === undefined) return <Unread failed={failed} />;
 
   const isSifted = filters.state !== 'all' || filters.block !== null;

@@ -14,8 +14,8 @@ export function PropertyCard({ icon, ...choice }: PropertyChoice & { icon: IconN
     <Pressable {...pressable} style={({ pressed }) => pressed && pressedLook}>
       <ListCard
         icon={selected === undefined ? icon : tick}
-        tone={tone}
-        keepIcon={selected !== undefined}
+        tone={selected === undefined ? tone : selected ? 'info' : 'neutral'}
+        chosen={selected}
         title={property.code}
         details={[stateName, property.description]}
         progress={progress}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones, type Tone } from '@/theme/tokens';
+import { radii, spacing, tones, type Tone, TIGHT_TEXT_SCALE } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PillButton, type Action } from './PillButton';
@@ -28,11 +28,13 @@ export function Banner({ tone, message, title, icon = ICONS[tone], action }: Pro
         <Icon name={icon} color={tones[tone].text} />
         <View style={styles.texts}>
           {title ? (
-            <AppText variant="title" tone={tone}>
+            <AppText variant="title" tone={tone} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
               {title}
             </AppText>
           ) : null}
-          <AppText tone={tone}>{message}</AppText>
+          <AppText tone={tone} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+            {message}
+          </AppText>
         </View>
       </View>
       {action && <PillButton compact {...action} />}

@@ -7,13 +7,12 @@ import { radii, spacing } from '@/theme/tokens';
 import { ConfirmDialog } from './ConfirmDialog';
 
 const NOTICE_MS = 5000;
-const FOOTER_HEIGHT = 76;
 
 /** Shows questions and notices. A modal covers the app's own host, so each has one, and the newest shows them. */
 export function FeedbackHost() {
   const id = useId();
   const { question, notice, hosts } = useFeedbackStore();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   useEffect(() => addFeedbackHost(id), [id]);
   if (hosts.at(-1) !== id) return null;
   return (
@@ -26,7 +25,7 @@ export function FeedbackHost() {
           role="alert"
           duration={NOTICE_MS}
           onDismiss={dismissNotice}
-          wrapperStyle={[styles.place, { paddingBottom: bottom + FOOTER_HEIGHT }]}
+          wrapperStyle={[styles.place, { top }]}
           style={styles.notice}
         >
           {notice.text}
@@ -37,6 +36,7 @@ export function FeedbackHost() {
 }
 
 const styles = StyleSheet.create({
-  place: { paddingHorizontal: spacing.sm },
+  // At the bottom it would cover a footer's buttons, or be covered by the keyboard.
+  place: { bottom: 'auto', paddingBottom: 0, paddingHorizontal: spacing.sm },
   notice: { borderRadius: radii.lg, pointerEvents: 'none' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { spacing, type Tone } from '@/theme/tokens';
+import { colors, spacing, type Tone } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import type { IconName } from './Icon';
@@ -15,8 +15,8 @@ interface Props {
   trailing?: ReactNode;
   progress?: number;
   tone?: Tone;
-  /** For an icon that says something the words do not. */
-  keepIcon?: boolean;
+  /** Set on a card that can be ticked, whose icon then says so. */
+  chosen?: boolean;
   onPress?: () => void;
   children?: ReactNode;
 }
@@ -28,23 +28,21 @@ export function ListCard({
   trailing,
   progress,
   tone,
-  keepIcon,
+  chosen,
   onPress,
   children,
 }: Props) {
   // With large text, the words need the icon's room.
-  const hasRoom = useWindowDimensions().fontScale < 1.5 || !trailing || keepIcon;
+  const hasRoom = useWindowDimensions().fontScale < 1.5 || chosen !== undefined;
   const detail = details.filter(Boolean).join(' · ');
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={chosen && styles.chosen}>
       <View style={styles.row}>
         {hasRoom && <IconWell icon={icon} tone={tone} />}
         <View style={styles.texts}>
-          <AppText variant="title" numberOfLines={3}>
-            {title}
-          </AppText>
+          <AppText variant="title">{title}</AppText>
           {detail !== '' && (
-            <AppText variant="caption" tone="muted" numberOfLines={3}>
+            <AppText variant="caption" tone="muted">
               {detail}
             </AppText>
           )}
@@ -58,6 +56,7 @@ export function ListCard({
 }
 
 const styles = StyleSheet.create({
+  chosen: { outlineWidth: 2, outlineOffset: -2, outlineStyle: 'solid', outlineColor: colors.indigo },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
   trailing: { maxWidth: '45%' },

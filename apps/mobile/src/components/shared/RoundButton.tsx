@@ -1,18 +1,23 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { colors, pressedLook, radii, TOUCH_TARGET } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
-
-const FILLS = { light: colors.surface, dark: colors.ink, tinted: colors.well, plain: 'transparent' };
 
 interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
-  kind?: keyof typeof FILLS;
+  kind?: keyof typeof fills;
   disabled?: boolean;
 }
 
-export function RoundButton({ icon, label, onPress, kind = 'light', disabled }: Props) {
+export const RoundButton = memo(function RoundButton({
+  icon,
+  label,
+  onPress,
+  kind = 'light',
+  disabled,
+}: Props) {
   return (
     <Pressable
       role="button"
@@ -21,7 +26,7 @@ export function RoundButton({ icon, label, onPress, kind = 'light', disabled }: 
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
-        { backgroundColor: FILLS[kind] },
+        fills[kind],
         pressed && pressedLook,
         disabled && styles.disabled,
       ]}
@@ -29,8 +34,14 @@ export function RoundButton({ icon, label, onPress, kind = 'light', disabled }: 
       <Icon name={icon} color={kind === 'dark' ? colors.onInk : colors.ink} />
     </Pressable>
   );
-}
+});
 
+const fills = StyleSheet.create({
+  light: { backgroundColor: colors.surface },
+  dark: { backgroundColor: colors.ink },
+  tinted: { backgroundColor: colors.well },
+  plain: {},
+});
 const styles = StyleSheet.create({
   button: {
     width: TOUCH_TARGET,

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones, type Tone } from '@/theme/tokens';
+import { radii, spacing, tones, type Tone, TIGHT_TEXT_SCALE } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -13,7 +13,7 @@ export function StatusPill({ label, tone, icon }: Props) {
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].fill }]}>
       {icon && <Icon name={icon} size={13} color={tones[tone].text} />}
-      <AppText variant="caption" tone={tone} style={styles.label}>
+      <AppText variant="caption" tone={tone} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.label}>
         {label}
       </AppText>
     </View>

@@ -14,7 +14,6 @@ interface Props {
 const widthOf = (progress: number) => `${displayPercent(progress, 1)}%` as const;
 
 export function ThinBar({ progress, pending = 0, label }: Props) {
-  const fill = progress >= 1 ? tones.success.text : colors.ink;
   return (
     <View
       style={styles.track}
@@ -28,13 +27,16 @@ export function ThinBar({ progress, pending = 0, label }: Props) {
       })}
     >
       {pending > progress && <View style={[styles.fill, styles.pending, { width: widthOf(pending) }]} />}
-      <View style={[styles.fill, { width: widthOf(progress), backgroundColor: fill }]} />
+      {progress > 0 && (
+        <View style={[styles.fill, progress >= 1 && styles.full, { width: widthOf(progress) }]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   track: { height: 5, overflow: 'hidden', borderRadius: radii.full, backgroundColor: colors.track },
-  fill: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.full },
+  fill: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.full, backgroundColor: colors.ink },
+  full: { backgroundColor: tones.success.text },
   pending: { backgroundColor: colors.indigo },
 });

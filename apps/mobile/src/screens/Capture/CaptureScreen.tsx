@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { PhotoNotices } from '@/components/camera/PhotoNotices';
 import { CaptureFooter } from '@/components/capture/CaptureFooter';
 import { DraftGoneCard } from '@/components/capture/DraftGoneCard';
@@ -43,7 +43,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
       subtitle={place ? sheet.property?.description || project.name : undefined}
       actions={<SiteIndicator fence={project} />}
       belowHeader={
-        <View style={styles.notices}>
+        <ScrollView style={styles.pinned} contentContainerStyle={styles.notices}>
           {saveFailed && (
             <Banner
               tone="danger"
@@ -54,7 +54,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
           <LockBanner />
           <PhotoNotices sessionId={sessionId} />
           <View />
-        </View>
+        </ScrollView>
       }
       footer={
         <CaptureFooter contents={contents} currency={project.currency} onReview={() => void review()} />
@@ -70,4 +70,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>) {
 }
 
 // An empty view closes the notices, so that their gap also follows the last one and takes no room without any.
-const styles = StyleSheet.create({ notices: { gap: spacing.sm, paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  pinned: { flexGrow: 0, maxHeight: '40%' },
+  notices: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -93,6 +93,14 @@ test('a failed write is undone and unannounced, and takes no other work with it'
   expect(listener).toHaveBeenCalledOnce();
 });
 
+test('a read sees the writes asked for before it, and none asked for after it', async () => {
+  const db = await openTestDatabase();
+  const add = (id) => db.writeOne((tx) => tx.insert(houseModels).values(model(id)));
+  const count = async () => (await db.select().from(houseModels).all()).length;
+  const steps = [count(), add('a'), count(), count(), add('a').catch(() => 'refused'), add('b'), count()];
+  expect(await Promise.all(steps)).toEqual([0, undefined, 1, 1, 'refused', undefined, 2]);
+});
+
 test('any text and any quantity of six decimals come back exactly from a bulk insert', async () => {
   const db = await openTestDatabase();
   const samples = fc.sample(fc.tuple(fc.string({ unit: 'grapheme' }), fc.bigInt(0n, 999_999_999_999_999n)), {
