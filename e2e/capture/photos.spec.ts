@@ -9,6 +9,7 @@ import {
   takePhotos,
   thumbnails,
 } from '../steps/capture';
+import { openProject } from '../steps/projects';
 import { expect, jpeg, northOfSite, test } from '../support/fixtures';
 import { siteVisit } from './siteVisit';
 
@@ -40,11 +41,11 @@ test('photos arrive upright, at most 1920 px long, never enlarged, bare of metad
   expect(await stored(photos[1])).toMatchObject({ format: 'jpeg', width: 800, height: 600 });
 });
 
-test('a photo is refused outside, held while imprecise, and takes the fix that then passes', async ({
+test('a photo is refused outside, held while imprecise even through a kill, and takes the fix that then passes', async ({
   site,
   newPhone,
 }) => {
-  const { page, phone, received } = await siteVisit({ site, newPhone });
+  const { page, phone, project, received } = await siteVisit({ site, newPhone });
   await startCapture(page);
   await button(await enterValue(page, SLAB, 2), 'Take photos').click();
 
@@ -57,18 +58,23 @@ test('a photo is refused outside, held while imprecise, and takes the fix that t
   await button(page, 'Dismiss').click();
 
   await phone.standAt(northOfSite(100, 90));
+  const notice = page.getByRole('alert').filter({ hasText: /1 photo (is waiting|was not added)/ });
+  // A shot is still refused until the rough fix has reached the app.
   await expect(async () => {
+    if (await notice.isVisible()) await button(page, 'Dismiss').click();
     await button(page, 'Take photo').click();
-    await expect(page.getByRole('alert').filter({ hasText: 'waiting for a precise position' })).toBeVisible({
-      timeout: 3_000,
-    });
+    expect(await notice.textContent()).toContain('waiting for a precise position');
   }).toPass();
-  await button(page, 'Done').click();
-  await button(page, 'Review').click();
-  await expect(button(page, 'Finish')).toBeDisabled();
+  await phone.kill();
+  const reopened = await phone.launch();
+  await expect(reopened.getByText('1 photo is waiting for a precise position')).toBeVisible();
+  await openProject(reopened, project.name);
+  await reopened.getByRole('tab', { name: 'Sessions' }).click();
+  await button(reopened, /^Review the draft/).click();
+  await expect(button(reopened, 'Finish')).toBeDisabled();
 
   await phone.standAt(northOfSite(60, 15));
-  await button(page, 'Finish').click();
+  await button(reopened, 'Finish').click();
   await expect.poll(received).toMatchObject([{ entries: [{ photos: [northOfSite(60, 15)] }] }]);
 });
 

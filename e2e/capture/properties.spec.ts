@@ -69,7 +69,7 @@ test('Apply to other houses checks each value against its own lot and copies no 
   await expect(page.getByRole('group', { name: 'A-2' })).toContainText(
     'More than what remains: at most 2 m3.',
   );
-  await button(page, 'Finish all 3 houses').click();
+  await button(page, 'Finish 3 houses').click();
 
   await expect.poll(received).toHaveLength(3);
   const byLot = (await received()).map((session) => [

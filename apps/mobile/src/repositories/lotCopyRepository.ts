@@ -3,6 +3,7 @@ import {
   outdatedReason,
   overlapsPending,
   readTypedValue,
+  remainingValue,
   type ValueRefusal,
 } from '@progress/domain';
 import { eq } from 'drizzle-orm';
@@ -57,7 +58,10 @@ async function planLot(db: Reader, lot: LocalProperty, changed: ChangedEntry[], 
         executedAmount: typed.executedAmount,
         overlaps: overlapsPending(item, typed.value),
       });
-    } else plan.skipped.push({ entry, reason: typed.kind === 'refused' ? typed.refusal : 'unchanged' });
+    } else {
+      const isRefused = typed.kind === 'refused' && remainingValue(item) > 0;
+      plan.skipped.push({ entry, reason: isRefused ? typed.refusal : 'unchanged' });
+    }
   }
   return plan;
 }

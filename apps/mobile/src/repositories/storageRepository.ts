@@ -3,7 +3,7 @@ import type { Reader, Transaction } from '@/db/database';
 import { photos } from '@/db/schema';
 import { isStored, photosOfSessions } from './storedSessionRepository';
 
-export interface ProjectStorage {
+interface ProjectStorage {
   /** The budget, estimated from its rows, with every photo. */
   bytes: number;
   /** Photos of sent sessions, which the server has too. */

@@ -10,7 +10,7 @@ const lastUser = z.object({
   /** False with a user: the server asked for the password again, and their work is still here. */
   signedIn: z.boolean(),
 });
-export type LastUser = z.infer<typeof lastUser>;
+type LastUser = z.infer<typeof lastUser>;
 
 export async function readLastUser(): Promise<LastUser | null> {
   return lastUser.safeParse(JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null')).data ?? null;

@@ -6,7 +6,7 @@ import type { Problem } from '@/types/problem';
 import { activeAccount } from './accountStore';
 import { whenAccountLeaves } from './accountWork';
 
-export type DownloadJob =
+type DownloadJob =
   | DownloadProgress
   | { step: 'failed'; problem: Problem }
   /** The project is stored, and some of its older photos are not. */

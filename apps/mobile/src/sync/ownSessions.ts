@@ -14,7 +14,7 @@ import {
 import { hasSameContent } from './sessionContent';
 
 /** The sessions that were already sent when a bundle was asked for, so that the bundle is sure to know them. */
-export type SentBefore = Awaited<ReturnType<typeof listStoredSessions>>;
+type SentBefore = Awaited<ReturnType<typeof listStoredSessions>>;
 type UnusedFiles = (string | null)[];
 
 export function sessionsToFetch(bundle: Bundle, sentBefore: SentBefore): string[] {

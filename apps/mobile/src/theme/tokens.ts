@@ -40,6 +40,9 @@ export const typeScale = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '500' },
 } satisfies Record<string, TextStyle>;
 
+/** How far the system's text size enlarges text that is pinned or shares a line. The rest grows to twice its size. */
+export const TIGHT_TEXT_SCALE = 1.4;
+
 export const softShadow = { boxShadow: '0 6px 20px rgba(20, 20, 31, 0.07)' } satisfies ViewStyle;
 export const pressedLook = { opacity: 0.7 } satisfies ViewStyle;
 

@@ -1,7 +1,7 @@
 import { ApiError } from '../errors';
 import type { TokenKeeper, TokenPair } from './progressClient';
 
-export type AuthHeaders = Record<string, string>;
+type AuthHeaders = Record<string, string>;
 
 export function keepTokensInMemory(): TokenKeeper {
   let kept: TokenPair | null = null;

@@ -2,7 +2,7 @@ import { NetworkError } from '../routeCaller';
 
 export const REQUEST_LIMIT_MS = 20_000;
 
-export interface Watchdog {
+interface Watchdog {
   signal: AbortSignal;
   /** Starts the wait again, and makes it last at least `atLeastMs`. */
   progressed(atLeastMs?: number): void;

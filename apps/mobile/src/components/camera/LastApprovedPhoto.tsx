@@ -6,6 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import type { LocalApprovedPhoto } from '@/db/schema';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
+import { TIGHT_TEXT_SCALE } from '@/theme/tokens';
 
 export function LastApprovedPhoto({ photo, onDark }: { photo: LocalApprovedPhoto; onDark?: boolean }) {
   const t = useText();
@@ -15,7 +16,12 @@ export function LastApprovedPhoto({ photo, onDark }: { photo: LocalApprovedPhoto
   return (
     <View style={styles.photo}>
       <PhotoThumb photo={photo} size={52} label={title} onPress={() => setOpen(true)} />
-      <AppText variant="caption" tone={onDark ? 'inverse' : 'muted'} aria-hidden>
+      <AppText
+        variant="caption"
+        tone={onDark ? 'inverse' : 'muted'}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        aria-hidden
+      >
         {t('camera.before')}
       </AppText>
       {open && (

@@ -12,7 +12,7 @@ import { useText } from '@/i18n/useText';
 import { takePicture } from '@/services/camera/takePicture';
 import { showNotice } from '@/store/feedbackStore';
 import { takeInPhoto, type PhotoTarget } from '@/store/photoActions';
-import { spacing } from '@/theme/tokens';
+import { spacing, TIGHT_TEXT_SCALE } from '@/theme/tokens';
 import { CameraUnavailableCard } from './CameraUnavailableCard';
 import { EntryPhotos } from './EntryPhotos';
 import { LastApprovedPhoto } from './LastApprovedPhoto';
@@ -52,10 +52,21 @@ export function Viewfinder({ target, photos, lastApproved, onDone }: Props) {
     <>
       <View style={styles.bar}>
         <View style={styles.side}>
-          <AppText variant="title" tone="inverse" role="heading" numberOfLines={2}>
+          <AppText
+            variant="title"
+            tone="inverse"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          >
             {target.item.description}
           </AppText>
-          <AppText variant="caption" tone="inverse" aria-live="polite">
+          <AppText
+            variant="caption"
+            tone="inverse"
+            aria-live="polite"
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          >
             {t('camera.count', { taken: Math.min(limit - room, limit), limit })}
           </AppText>
         </View>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Backdrop } from '@/components/shared/Backdrop';
 import { EmptyCard } from '@/components/shared/EmptyCard';
 import { useText } from '@/i18n/useText';
@@ -16,7 +16,7 @@ export function ObstacleCard({ obstacle, onRetry }: { obstacle: LaunchObstacle; 
   const t = useText();
   return (
     <Backdrop>
-      <View style={styles.middle}>
+      <ScrollView contentContainerStyle={styles.middle}>
         <EmptyCard
           icon={ICONS[obstacle]}
           tone="warning"
@@ -24,9 +24,9 @@ export function ObstacleCard({ obstacle, onRetry }: { obstacle: LaunchObstacle; 
           message={t(`launch.${obstacle}.message`)}
           action={onRetry && { label: t('common.retry'), onPress: onRetry }}
         />
-      </View>
+      </ScrollView>
     </Backdrop>
   );
 }
 
-const styles = StyleSheet.create({ middle: { flex: 1, justifyContent: 'center', padding: spacing.lg } });
+const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg } });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
-import type { Tone } from '@/theme/tokens';
+import { TIGHT_TEXT_SCALE, type Tone } from '@/theme/tokens';
 
 interface Props {
   label: string;
@@ -12,14 +12,14 @@ interface Props {
 export function FixFigure({ label, value, limit, tone }: Props) {
   return (
     <View style={styles.figure} accessible>
-      <AppText variant="caption" tone="muted">
+      <AppText variant="caption" tone="muted" center maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {label}
       </AppText>
       <AppText variant="section" tone={tone} style={styles.value}>
         {value ?? '—'}
       </AppText>
       {limit ? (
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" center maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {limit}
         </AppText>
       ) : null}

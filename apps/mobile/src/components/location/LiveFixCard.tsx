@@ -6,6 +6,7 @@ import { SiteDrawing } from '@/components/site/SiteDrawing';
 import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import type { CheckState } from '@/services/position/locationCheck';
+import { spacing } from '@/theme/tokens';
 import { FixFigure } from './FixFigure';
 
 const VERDICT_TONES = { pass: 'success', imprecise: 'warning', outside: 'danger', mocked: 'danger' } as const;
@@ -50,4 +51,4 @@ export function LiveFixCard({ fence, check }: { fence: Fence; check: CheckState 
   );
 }
 
-const styles = StyleSheet.create({ figures: { flexDirection: 'row' } });
+const styles = StyleSheet.create({ figures: { flexDirection: 'row', gap: spacing.xs } });

@@ -8,7 +8,7 @@ import { FeedbackHost } from '@/components/shared/FeedbackHost';
 import { RoundButton } from '@/components/shared/RoundButton';
 import type { ShownPhoto } from '@/hooks/usePhotoUri';
 import { useText } from '@/i18n/useText';
-import { colors, spacing } from '@/theme/tokens';
+import { colors, spacing, TIGHT_TEXT_SCALE } from '@/theme/tokens';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 export interface ViewedPhoto extends ShownPhoto {
@@ -61,10 +61,20 @@ function OpenViewer({ photos, first, onClose, onRemove }: Omit<Props, 'index'> &
         <ZoomablePhoto key={photo.id} photo={photo} label={photo.title ?? position} onSwipe={move} />
         <View style={styles.bar}>
           <View style={styles.grow}>
-            <AppText variant="title" tone="inverse" numberOfLines={3}>
+            <AppText
+              variant="title"
+              tone="inverse"
+              numberOfLines={3}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            >
               {photo.title}
             </AppText>
-            <AppText variant="caption" tone="inverse" numberOfLines={5}>
+            <AppText
+              variant="caption"
+              tone="inverse"
+              numberOfLines={5}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            >
               {photo.caption}
             </AppText>
           </View>

@@ -2,6 +2,7 @@ import { propertyKind } from '@progress/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { KIND_ICONS } from '@/components/properties/propertyLooks';
+import { contentsText } from '@/components/sessionDetail/contentsText';
 import { AppText } from '@/components/shared/AppText';
 import { DetailRow } from '@/components/shared/DetailRow';
 import { ListCard } from '@/components/shared/ListCard';
@@ -28,10 +29,6 @@ export function SessionCard({ session, project, wasDuplicated }: Props) {
   const { id: sessionId, status, sentAmount } = session;
   const place = placeTitle(t, { session, project }) ?? t('project.list.wholeProject');
   const canResume = status === 'draft' && acceptsCapture(project);
-  const details = [
-    t('sessionDetail.entries', { count: session.entryCount }),
-    session.photoCount > 0 && t('sessionDetail.photos', { count: session.photoCount }),
-  ];
   const remarks = [
     status === 'approved' &&
       session.lowered &&
@@ -49,7 +46,7 @@ export function SessionCard({ session, project, wasDuplicated }: Props) {
       onPress={canResume ? undefined : () => navigation.navigate('SessionDetail', { sessionId })}
     >
       <DetailRow
-        label={details.filter(Boolean).join(' · ')}
+        label={contentsText(t, session)}
         value={format.money(status === 'approved' ? session.executedAmount : sentAmount, project.currency)}
       />
       {session.reviewNote ? (

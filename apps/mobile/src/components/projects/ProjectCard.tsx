@@ -49,6 +49,6 @@ export function ProjectCard({ project, unsentCount, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  bar: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  bar: { flexGrow: 1, flexBasis: '25%' },
 });

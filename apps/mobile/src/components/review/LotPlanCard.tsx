@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { OverlapWarning } from '@/components/capture/OverlapWarning';
 import { AppText } from '@/components/shared/AppText';
+import { DetailRow } from '@/components/shared/DetailRow';
 import { ListCard } from '@/components/shared/ListCard';
 import { useRefusalText } from '@/hooks/useRefusalText';
 import { useFormat } from '@/i18n/useFormat';
@@ -23,14 +24,14 @@ export function LotPlanCard({ plan, currency }: { plan: LotPlan; currency: strin
         icon={isClean ? 'check' : 'alert-triangle'}
         tone={isClean ? 'success' : 'warning'}
         title={lot.code}
-        details={[
-          modelName,
-          hasDraft
-            ? t('finish.lots.hasDraft')
-            : t('finish.lots.taken', { taken: values.length, total: values.length + skipped.length }),
-        ]}
-        trailing={values.length > 0 && <AppText variant="title">{format.money(executed, currency)}</AppText>}
+        details={[modelName, hasDraft && t('finish.lots.hasDraft')]}
       >
+        {!hasDraft && (
+          <DetailRow
+            label={t('finish.lots.taken', { taken: values.length, total: values.length + skipped.length })}
+            value={format.money(executed, currency)}
+          />
+        )}
         {skipped.map(({ entry, reason }) => (
           <View key={entry.id}>
             <AppText numberOfLines={2}>{entry.description}</AppText>

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { placeTitle } from '@/components/project/placeTitle';
+import { contentsText } from '@/components/sessionDetail/contentsText';
 import { AppText } from '@/components/shared/AppText';
+import { DetailRow } from '@/components/shared/DetailRow';
 import { ListCard } from '@/components/shared/ListCard';
 import { SessionStatusPill, STATUS_LOOKS } from '@/components/shared/SessionStatusPill';
 import type { LocalProject } from '@/db/schema';
@@ -24,14 +26,13 @@ export function SentSessionCard({ session, project, problem }: Props) {
     <ListCard
       {...STATUS_LOOKS[session.status]}
       title={placeTitle(t, { session, project }) ?? project.name}
-      details={[
-        t('sessionDetail.entries', { count: session.entryCount }),
-        session.photoCount > 0 && t('sessionDetail.photos', { count: session.photoCount }),
-        format.money(session.sentAmount, project.currency),
-      ]}
       trailing={<SessionStatusPill status={session.status} />}
       onPress={() => navigation.navigate('SessionDetail', { sessionId: session.id })}
     >
+      <DetailRow
+        label={contentsText(t, session)}
+        value={format.money(session.sentAmount, project.currency)}
+      />
       {problem && <AppText tone="warning">{problemText(t, problem)}</AppText>}
     </ListCard>
   );

@@ -9,6 +9,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useText } from '@/i18n/useText';
 import type { SessionListing } from '@/repositories/sessionRepository';
 import { colors, spacing } from '@/theme/tokens';
+import { contentsText } from './contentsText';
 
 const AMOUNT_KINDS = {
   draft: 'estimate',
@@ -41,7 +42,7 @@ export function SessionFactsCard({ session, project }: { session: SessionListing
         </View>
         <AppText variant="figure">{format.money(amount, project.currency)}</AppText>
         <AppText variant="caption" tone="muted">
-          {`${t('sessionDetail.entries', { count: session.entryCount })} · ${t('sessionDetail.photos', { count: session.photoCount })}`}
+          {contentsText(t, session)}
         </AppText>
       </View>
       <View style={styles.facts}>

@@ -16,7 +16,7 @@ const en = {
     other: '%{count} photos are waiting for a precise position',
   },
   heldHint: 'Step outside or next to a window within %{minutes} minutes, with the app open.',
-  giveUp: 'Do not wait',
+  giveUp: { one: 'Discard the waiting photo', other: 'Discard the waiting photos' },
   refusedTitle: { one: '%{count} photo was not added', other: '%{count} photos were not added' },
   refused: {
     outside: 'You are outside the site.',
@@ -56,7 +56,7 @@ const es: typeof en = {
     other: '%{count} fotos esperan una ubicación precisa',
   },
   heldHint: 'Sal al exterior o acércate a una ventana en menos de %{minutes} minutos, con la app abierta.',
-  giveUp: 'No esperar',
+  giveUp: { one: 'Descartar la foto en espera', other: 'Descartar las fotos en espera' },
   refusedTitle: { one: '%{count} foto no se agregó', other: '%{count} fotos no se agregaron' },
   refused: {
     outside: 'Estás fuera de la obra.',

@@ -33,7 +33,7 @@ const en = {
     hasDraft: 'It has a draft of its own, which stays as it is.',
     missing: 'Not in this house’s budget.',
     unchanged: 'Already approved.',
-    finishAll: { one: 'Finish %{count} house', other: 'Finish all %{count} houses' },
+    finishAll: { one: 'Finish %{count} house', other: 'Finish %{count} houses' },
     keepDrafts: 'Save as drafts',
     saved: { one: '%{count} draft saved', other: '%{count} drafts saved' },
     nothing: 'None of these houses can take the values. Choose others.',

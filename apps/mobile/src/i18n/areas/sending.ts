@@ -8,7 +8,7 @@ const en = {
   session: 'Session %{number} of %{count}',
   carryOn: 'You can keep using the app while it sends.',
   sent: { one: 'Session sent', other: '%{count} sessions sent' },
-  sentHint: 'The office can review it now. The result comes with a later sync.',
+  sentHint: 'The office can now review your progress. The result comes with a later sync.',
   saved: 'Saved on this phone',
   offline: {
     one: 'No connection; your session is saved and ready to send',

@@ -36,7 +36,7 @@ const es: typeof en = {
   passwordRule: 'Al menos %{min} caracteres.',
   savePassword: 'Guardar contraseña',
   passwordChanged: 'Contraseña cambiada',
-  storage: 'Almacenamiento usado',
+  storage: 'Espacio usado',
   noStorage: 'Aquí aparecerán las obras descargadas.',
   free: 'Liberar %{size}',
   freeHint: 'Borra tus fotos que ya están en el servidor. Podrás verlas cuando tengas conexión.',

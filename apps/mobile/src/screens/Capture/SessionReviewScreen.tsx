@@ -18,7 +18,7 @@ import { acceptsCapture } from '@/repositories/budgetRepository';
 import { readSessionPlace } from '@/repositories/captureRepository';
 import { finishObstacle, leftOutEvidence, reviewDraft } from '@/repositories/finishRepository';
 import { isUnderWay, usePhotoIntakeStore } from '@/store/photoIntakeStore';
-import { listPadding, spacing } from '@/theme/tokens';
+import { listPadding, spacing, TIGHT_TEXT_SCALE } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/routes';
 import { useFlowExit } from './useFlowExit';
 
@@ -63,7 +63,13 @@ export function SessionReviewScreen({ navigation, route }: ScreenProps<'SessionR
       footer={
         <>
           {obstacle && (
-            <AppText variant="caption" tone="muted" center aria-live="polite">
+            <AppText
+              variant="caption"
+              tone="muted"
+              center
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+              aria-live="polite"
+            >
               {t(`finish.obstacle.${obstacle}`, { limit: LIMITS.entriesPerSession })}
             </AppText>
           )}
@@ -89,7 +95,7 @@ export function SessionReviewScreen({ navigation, route }: ScreenProps<'SessionR
               <PillButton
                 compact
                 kind="danger"
-                label={t('camera.giveUp')}
+                label={t('camera.giveUp', { count: held.length })}
                 onPress={() => held.forEach((photo) => photo.dismiss())}
               />
             )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProjectNotice } from '@/components/project/ProjectNotice';
 import { StartButton } from '@/components/project/StartButton';
-import { Banner } from '@/components/shared/Banner';
 import { RoundButton } from '@/components/shared/RoundButton';
 import { Screen } from '@/components/shared/Screen';
 import type { LocalProject } from '@/db/schema';
@@ -16,8 +16,6 @@ export function ProjectFrame({ project, children }: { project: LocalProject; chi
   const t = useText();
   const format = useFormat();
   const { refreshing, refresh } = useProjectRefresh();
-  const notice =
-    project.availability === 'downloaded' ? project.archived && 'archived' : project.availability;
   return (
     <Screen
       scroll={false}
@@ -28,11 +26,9 @@ export function ProjectFrame({ project, children }: { project: LocalProject; chi
       }
       footer={acceptsCapture(project) && <StartButton projectId={project.id} />}
     >
-      {notice && (
-        <View style={styles.notice}>
-          <Banner tone="warning" message={t(`project.notice.${notice}`)} />
-        </View>
-      )}
+      <View style={styles.notice}>
+        <ProjectNotice project={project} />
+      </View>
       {children}
     </Screen>
   );

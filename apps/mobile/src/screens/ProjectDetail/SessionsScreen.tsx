@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { SessionCard } from '@/components/project/SessionCard';
+import { AppText } from '@/components/shared/AppText';
 import { EmptyCard } from '@/components/shared/EmptyCard';
 import { FilterPills } from '@/components/shared/FilterPills';
 import { Unread } from '@/components/shared/Unread';
@@ -57,6 +58,13 @@ export function SessionsScreen({
           <SessionCard session={item} project={project} wasDuplicated={duplicated.has(item.id)} />
         </View>
       )}
+      ListFooterComponent={
+        project.canReview ? (
+          <AppText variant="caption" tone="muted" center style={styles.card}>
+            {t('project.list.reviewOnWeb')}
+          </AppText>
+        ) : null
+      }
       ListHeaderComponent={
         <View style={filters.length !== 1 && styles.header}>
           {sessions.length === 0 && (

@@ -1,6 +1,6 @@
 import { propertyKind, type Audience } from '@progress/domain';
 import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { LatestPhotosCard } from '@/components/photos/LatestPhotosCard';
 import { ChaptersCard } from '@/components/project/ChaptersCard';
@@ -8,6 +8,7 @@ import { ProgressCard } from '@/components/project/ProgressCard';
 import { SiteCard } from '@/components/project/SiteCard';
 import { StandingsCard } from '@/components/project/StandingsCard';
 import { WorkCard } from '@/components/project/WorkCard';
+import { AppText } from '@/components/shared/AppText';
 import { Unread } from '@/components/shared/Unread';
 import type { LocalProject } from '@/db/schema';
 import { useLocalQuery } from '@/hooks/useLocalQuery';
@@ -25,6 +26,7 @@ const CARD_ORDER = {
   government: ['site', 'chapters', 'standings', 'work', 'photos'],
   client: ['photos', 'chapters', 'standings', 'work', 'site'],
 } as const satisfies Record<Audience, readonly string[]>;
+const CARDS_AT_FIRST = 2;
 
 export function SummaryScreen({
   project,
@@ -39,6 +41,8 @@ export function SummaryScreen({
     readSummary,
     projectId,
   );
+  // The later cards start below the screen, so the first frame need not wait for them.
+  const cardCount = useDeferredValue(summary ? undefined : CARDS_AT_FIRST);
 
   function renderCards({ work, standings, chapters, photos, onlyPropertyId }: ProjectSummary) {
     const openItems =
@@ -71,12 +75,23 @@ export function SummaryScreen({
         />
       ),
     };
-    return CARD_ORDER[project.audience].map((name) => <Fragment key={name}>{cards[name]}</Fragment>);
+    return CARD_ORDER[project.audience]
+      .slice(0, cardCount)
+      .map((name) => <Fragment key={name}>{cards[name]}</Fragment>);
   }
 
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.cards}>
-      <ProgressCard standing={project} currency={currency} />
+      <ProgressCard standing={project} currency={currency}>
+        {project.propertyIds && summary && (
+          <AppText variant="caption" tone="muted" center>
+            {t('project.limitedTo', {
+              count: summary.standings.length,
+              code: summary.standings[0]?.code ?? '',
+            })}
+          </AppText>
+        )}
+      </ProgressCard>
       {summary ? renderCards(summary) : <Unread failed={failed} />}
     </ScrollView>
   );

@@ -16,6 +16,9 @@ import { stopsTheRest } from '@/sync/problems';
 import type { ScreenProps } from '@/types/routes';
 import { SendActions } from './SendActions';
 
+/** Of a larger batch, only the refused sessions are listed. */
+const LISTED_IN_FULL = 12;
+
 async function readBatch(db: Reader, sessionIds: string[]) {
   const [sessions, projects] = await Promise.all([listSessionsById(db, sessionIds), listLocalProjects(db)]);
   return sessions.flatMap((session) => {
@@ -76,7 +79,7 @@ export function SendProgressScreen({ route }: ScreenProps<'SendProgress'>) {
         </View>
       )}
       {batch
-        .filter(({ session }) => single || refusalOf(session.id))
+        .filter(({ session }) => batch.length <= LISTED_IN_FULL || refusalOf(session.id))
         .map((row) => (
           <SentSessionCard
             key={row.session.id}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { placeTitle } from '@/components/project/placeTitle';
+import { ProjectNotice } from '@/components/project/ProjectNotice';
 import { SessionEntryCard } from '@/components/sessionDetail/SessionEntryCard';
 import { SessionFactsCard } from '@/components/sessionDetail/SessionFactsCard';
 import { SessionNotice } from '@/components/sessionDetail/SessionNotice';
@@ -92,6 +93,7 @@ export function SessionDetailScreen({ route: { params } }: ScreenProps<'SessionD
         ListHeaderComponent={
           <View style={styles.header}>
             <SessionNotice session={session} />
+            {session.status === 'draft' && <ProjectNotice project={project} />}
             <SessionFactsCard session={session} project={project} />
           </View>
         }

@@ -6,7 +6,7 @@ import { startStopwatch, type Stopwatch } from './stopwatch';
 /** How long the watch may be silent before a fix is asked for. */
 const SILENCE_MS = 5_000;
 
-export interface TrackerDevice {
+interface TrackerDevice {
   source: PositionSource;
   isRooted: () => Promise<boolean>;
 }
