@@ -1,6 +1,7 @@
 import { CompiledQuery, type Insertable } from 'kysely';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isPostgres } from './engine';
+import { copyInto } from './postgresCopy';
 import type { Database, Tables } from './tables';
 
 // Far below both engines' limits on the values in one statement.
@@ -49,26 +50,17 @@ async function writeRows(
   rows: readonly object[],
   statementFor: (source: string) => string,
 ): Promise<number> {
-  let writing = Promise.resolve(0);
-  await inChunks(rows as AnyRow[], async (chunk) => {
-    // Each chunk is put together while PostgreSQL writes the one before it.
+  const counts = await inChunks(rows as AnyRow[], async (chunk) => {
     const { sql, values } = sourceOf(db, table, columns, chunk);
-    const written = await writing;
-    const query = CompiledQuery.raw(statementFor(sql), values);
-    writing = db.executeQuery(query).then(({ numAffectedRows }) => written + Number(numAffectedRows));
-    // A failure is met at the next wait for it, and until then must not count as unhandled.
-    writing.catch(() => undefined);
-    return [];
+    return [Number((await db.executeQuery(CompiledQuery.raw(statementFor(sql), values))).numAffectedRows)];
   });
-  return writing;
+  return counts.reduce((sum, count) => sum + count, 0);
 }
 
-function insert(db: Database, table: string, rows: readonly object[], onConflict = ''): Promise<number> {
-  const named = new Set<string>();
-  for (const row of rows) for (const column in row) named.add(column);
-  const columns = [...named];
-  const target = `${quoted(table)} (${listed(columns)})`;
-  return writeRows(db, table, columns, rows, (source) => `insert into ${target} ${source} ${onConflict}`);
+function targetOf(table: string, rows: readonly object[]) {
+  const columns = new Set<string>();
+  for (const row of rows) for (const column in row) columns.add(column);
+  return { columns: [...columns], target: `${quoted(table)} (${listed([...columns])})` };
 }
 
 export async function insertRows<Table extends keyof Tables>(
@@ -76,7 +68,9 @@ export async function insertRows<Table extends keyof Tables>(
   table: Table,
   rows: readonly Row<Table>[],
 ): Promise<void> {
-  await insert(db, table, rows);
+  const { columns, target } = targetOf(table, rows);
+  if (isPostgres(db) && rows.length > CHUNK_ROWS) await copyInto(db, target, columns, rows);
+  else await writeRows(db, table, columns, rows, (source) => `insert into ${target} ${source}`);
 }
 
 /** Leaves out the rows whose id is taken, and says whether all went in. */
@@ -85,7 +79,9 @@ export async function insertUnlessTaken<Table extends keyof Tables>(
   table: Table,
   rows: readonly Row<Table>[],
 ): Promise<boolean> {
-  return (await insert(db, table, rows, 'on conflict (id) do nothing')) === rows.length;
+  const { columns, target } = targetOf(table, rows);
+  const statementFor = (source: string) => `insert into ${target} ${source} on conflict (id) do nothing`;
+  return (await writeRows(db, table, columns, rows, statementFor)) === rows.length;
 }
 
 /** Writes back some columns of rows that were read and changed: many rows to a statement. */

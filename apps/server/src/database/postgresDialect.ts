@@ -1,5 +1,8 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import pg from 'pg';
+import { from as copyFrom } from 'pg-copy-streams';
 import { OperatorError } from '../operatorError';
 import { DatabaseUnreachable } from './failures';
 import { statementName } from './prepared';
@@ -12,8 +15,10 @@ pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 function namingStatements(client: pg.PoolClient): PostgresPoolClient {
   const query = (text: string, values: unknown[]) =>
-    client.query({ name: statementName(text), text, values });
-  // The other form of `query` takes a cursor, and nothing here streams.
+    values[0] instanceof Readable
+      ? pipeline(values[0], client.query(copyFrom(text))).then(() => ({ command: 'COPY', rows: [] }))
+      : client.query({ name: statementName(text), text, values });
+  // The other form of `query` takes a cursor, and nothing here reads a stream.
   return { query: query as unknown as PostgresPoolClient['query'], release: () => client.release() };
 }
 
