@@ -25,7 +25,9 @@ export function ReviewTotalsCard({ review: { changed, project }, whole }: Props)
     <Card>
       <View accessible>
         <AppText tone="muted">{t('finish.executed')}</AppText>
-        <AppText variant="heading">{format.money(executed, project.currency)}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={1}>
+          {format.money(executed, project.currency)}
+        </AppText>
         <AppText variant="caption" tone="muted">
           {t('finish.estimate')}
         </AppText>

@@ -40,7 +40,9 @@ export function SessionFactsCard({ session, project }: { session: SessionListing
           </AppText>
           <SessionStatusPill status={status} />
         </View>
-        <AppText variant="figure">{format.money(amount, project.currency)}</AppText>
+        <AppText variant="figure" maxFontSizeMultiplier={1.15}>
+          {format.money(amount, project.currency)}
+        </AppText>
         <AppText variant="caption" tone="muted">
           {contentsText(t, session)}
         </AppText>
