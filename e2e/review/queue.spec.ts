@@ -69,6 +69,8 @@ test('a reviewer works through the queue from one session to the next', async ({
   await approveOnPage(page);
   await page.getByRole('link', { name: 'Next session' }).click();
   await expect(page.getByRole('article', { name: 'Front door' })).toBeVisible();
+  // The second half of a double click on Next session lands here.
+  await page.getByRole('button', { name: 'Approve' }).dispatchEvent('click', { detail: 2 });
   await page.getByRole('button', { name: 'Reject' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
   await expect(page.getByText('Fill this in.')).toBeVisible();

@@ -1,9 +1,7 @@
-import { Button, Text } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { Download } from 'react-feather';
 import { fetchFile } from '../api/callRoute';
 import { useWrite } from '../api/hooks';
-import { isRefusal } from '../api/queryCache';
-import { useText } from '../i18n';
 import { ErrorAlert } from './ErrorAlert';
 import { Dialog } from './FormDialog';
 
@@ -18,7 +16,6 @@ interface Props {
 
 /** Saves a workbook. A plain link would show nothing while a large one is made, and hide why one was refused. */
 export function DownloadButton({ label, address, variant = 'default' }: Props) {
-  const t = useText();
   const save = useWrite<void, void>(
     async () => {
       const file = await fetchFile(address);
@@ -41,11 +38,7 @@ export function DownloadButton({ label, address, variant = 'default' }: Props) {
       </Button>
       {save.error && (
         <Dialog title={label} onClose={save.reset}>
-          {isRefusal(save.error, 'file_too_complex') ? (
-            <Text role="alert">{t('errors.tooManyRows')}</Text>
-          ) : (
-            <ErrorAlert error={save.error} onRetry={() => save.mutate()} />
-          )}
+          <ErrorAlert error={save.error} onRetry={() => save.mutate()} />
         </Dialog>
       )}
     </>

@@ -25,7 +25,11 @@ export function createFormats(language: Language, region: string, t: Translate) 
         signDisplay,
         minimumFractionDigits: currencyDecimals(currency),
         maximumFractionDigits: currencyDecimals(currency) + extraDecimals,
-      }).format(toMajorUnits(minor, currency));
+      })
+        .format(toMajorUnits(minor, currency))
+        // An amount too long for its line breaks beside the currency's code, and not among its digits.
+        .replace(`${currency}\u00a0`, `${currency} `)
+        .replace(`\u00a0${currency}`, ` ${currency}`);
 
   const number = (value: number) =>
     numbers('number', { maximumFractionDigits: LIMITS.decimalPlaces }).format(value);

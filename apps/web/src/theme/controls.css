@@ -62,6 +62,15 @@ a.mantine-Button-root {
   border-color: var(--field-edge);
 }
 
+.mantine-Input-input:focus-within {
+  box-shadow: 0 0 0 1px var(--input-bd);
+}
+
+/* In red, an example would pass for something typed. */
+.mantine-Input-input::placeholder {
+  color: var(--mantine-color-placeholder);
+}
+
 /* A fixed value, such as a project's currency, must still be readable. */
 .mantine-Input-input:disabled {
   opacity: 1;

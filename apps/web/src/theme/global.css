@@ -19,6 +19,11 @@ label,
   font-weight: 700;
 }
 
+/* A line must not end on a minus sign, away from its amount. */
+.signed {
+  display: inline-block;
+}
+
 /* Fields side by side, as many as fit. */
 .fields {
   display: grid;

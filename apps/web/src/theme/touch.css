@@ -9,11 +9,14 @@
     /* Safari zooms the page on a field with smaller text. */
     --input-fz: 1rem !important;
   }
-  .mantine-PasswordInput-wrapper {
+  .mantine-PasswordInput-wrapper,
+  .mantine-Select-wrapper:has(button) {
     --input-right-section-width: var(--target) !important;
   }
   .mantine-ActionIcon-root,
+  .mantine-Chip-label,
   .mantine-CloseButton-root,
+  .mantine-InputClearButton-root,
   .mantine-Pagination-control {
     min-width: var(--target);
     min-height: var(--target);
@@ -38,8 +41,8 @@
     padding-block: 9px;
   }
   .mantine-Anchor-root:not(table *) {
-    margin-block: -16px;
-    padding-block: 16px;
+    margin: -16px -4px;
+    padding: 16px 4px;
   }
   table :is(td, th):has(a) {
     position: relative;

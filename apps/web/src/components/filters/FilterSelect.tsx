@@ -8,6 +8,7 @@ export function FilterSelect(select: SelectProps) {
     <Select
       searchable
       clearable
+      clearSectionMode="clear"
       limit={100}
       nothingFoundMessage={t('common.noMatches')}
       clearButtonProps={{ 'aria-label': t('common.clear') }}

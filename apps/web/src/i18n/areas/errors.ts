@@ -5,7 +5,6 @@ export const errors = defineArea(
     unexpected: 'Something went wrong. Reload the page and try again.',
     namedLimit: '%{description} (limit: %{limit})',
     andMore: 'and %{count} more',
-    tooManyRows: 'There are too many rows for one file. Download a shorter period or one property at a time.',
     pageNotLoaded: 'This page did not load',
     pageNotLoadedHint: 'Check your connection, then reload it.',
     network: {
@@ -71,8 +70,6 @@ export const errors = defineArea(
     unexpected: 'Algo salió mal. Recarga la página e inténtalo de nuevo.',
     namedLimit: '%{description} (límite: %{limit})',
     andMore: 'y %{count} más',
-    tooManyRows:
-      'Son demasiadas filas para un archivo. Descarga un periodo más corto o una propiedad a la vez.',
     pageNotLoaded: 'Esta página no se cargó',
     pageNotLoadedHint: 'Revisa tu conexión y vuelve a cargarla.',
     network: {

@@ -14,10 +14,10 @@ export function MoneyEffect({ items, budgetChange, executedChange }: EditEffect)
       title={t('budget.effect', { count: items })}
     >
       <Text size="sm">
-        {t('terms.budget')}: <b>{format.moneyChange(budgetChange, currency)}</b>
+        {t('terms.budget')}: <b className="signed">{format.moneyChange(budgetChange, currency)}</b>
       </Text>
       <Text size="sm">
-        {t('terms.executed')}: <b>{format.moneyChange(executedChange, currency)}</b>
+        {t('terms.executed')}: <b className="signed">{format.moneyChange(executedChange, currency)}</b>
       </Text>
       {executedChange !== 0 && (
         <Text size="sm" mt={4}>

@@ -6,6 +6,8 @@ import { addDays, eachDayOfInterval, formatISO, parseISO } from 'date-fns';
 import { useProject } from '../../app/context';
 import { useFormat, useText } from '../../i18n';
 
+const TICK = { fontSize: '0.8125rem', fill: 'currentColor' };
+
 /** One point for every day, from the eve of the first approval, so that a pause shows as a flat stretch. */
 function dailyTotals(days: ExecutedDay[]) {
   const [first, last] = [days.at(0), days.at(-1)];
@@ -42,8 +44,10 @@ export default function ExecutedChart({ days, height }: { days: ExecutedDay[]; h
       textColor="dimmed"
       gridColor="gray.3"
       valueFormatter={(amount) => format.money(amount, currency)}
-      xAxisProps={{ minTickGap: 48 }}
+      xAxisProps={{ tick: TICK, tickMargin: 8, minTickGap: 48 }}
       yAxisProps={{
+        tick: TICK,
+        tickMargin: 8,
         width: 'auto',
         tickFormatter: (amount: number) => compact.format(toMajorUnits(amount, currency)),
       }}

@@ -73,7 +73,12 @@ export function ApplyModelDialog({ model, models, lots, onClose }: Props) {
         <Alert
           role="status"
           color={replaced + losing.length > 0 ? 'yellow' : 'indigo'}
-          title={`${t('terms.budget')}: ${format.moneyChange(budgetChange, currency)}`}
+          title={
+            <>
+              {t('terms.budget')}:{' '}
+              <span className="signed">{format.moneyChange(budgetChange, currency)}</span>
+            </>
+          }
         >
           {[
             gaining.length > 0 && t('models.gaining', { count: gaining.length }),

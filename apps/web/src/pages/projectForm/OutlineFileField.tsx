@@ -6,11 +6,12 @@ import { useText } from '../../i18n';
 import { readOutlineFile, type OutlineProblem } from '../../site/readOutline';
 
 interface Props {
+  hasOutline: boolean;
   onChange: (shape: SiteShape | null) => void;
   error?: ReactNode;
 }
 
-export function OutlineFileField({ onChange, error }: Props) {
+export function OutlineFileField({ hasOutline, onChange, error }: Props) {
   const t = useText();
   const [problem, setProblem] = useState<OutlineProblem | null>(null);
 
@@ -24,7 +25,7 @@ export function OutlineFileField({ onChange, error }: Props) {
     <FileInput
       label={t('site.file')}
       description={t('site.fileHint')}
-      placeholder={t('site.chooseFile')}
+      placeholder={t(hasOutline ? 'site.replaceFile' : 'site.chooseFile')}
       accept=".geojson,.json,.kml"
       leftSection={<Upload size={16} aria-hidden />}
       error={problem ? t(`site.problem.${problem}`, { limit: LIMITS.shapePoints }) : error}

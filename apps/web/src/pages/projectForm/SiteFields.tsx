@@ -51,6 +51,7 @@ export function SiteFields({ form }: { form: UseFormReturnType<ProjectValues> })
           )}
           {site.kind === 'file' && (
             <OutlineFileField
+              hasOutline={site.shape !== null}
               onChange={(shape) => form.setFieldValue('fence.shape', shape)}
               error={form.errors['fence.shape']}
             />

@@ -1,9 +1,10 @@
 import { id, propertyChange, type HouseModel, type Property } from '@progress/api';
-import { Select, SimpleGrid, TextInput } from '@mantine/core';
+import { SimpleGrid, TextInput } from '@mantine/core';
 import type { z } from 'zod';
 import { callRoute } from '../../api/callRoute';
 import { useWrite } from '../../api/hooks';
 import { FormDialog } from '../../components/FormDialog';
+import { FilterSelect } from '../../components/filters/FilterSelect';
 import { useSchemaForm } from '../../forms/useSchemaForm';
 import { useText } from '../../i18n';
 
@@ -45,11 +46,9 @@ export function PropertyDialog({ property, models, onClose }: Props) {
       </SimpleGrid>
       <TextInput label={t('terms.description')} {...form.getInputProps('description')} />
       {models.length > 0 && (
-        <Select
+        <FilterSelect
           label={t('models.model')}
           placeholder={t('models.noModel')}
-          clearable
-          clearButtonProps={{ 'aria-label': t('common.clear') }}
           data={models.map((model) => ({ value: model.id, label: model.name }))}
           {...form.getInputProps('modelId')}
         />

@@ -1,7 +1,7 @@
 import type { Project, StoredSession } from '@progress/api';
 import { may } from '@progress/domain';
 import { Anchor, Button, Card, Group, Stack, Text } from '@mantine/core';
-import { useState } from 'react';
+import { useState, type MouseEvent } from 'react';
 import { ArrowRight, Check } from 'react-feather';
 import { Link } from 'react-router';
 import { isRefusal } from '../../api/queryCache';
@@ -37,6 +37,13 @@ export function DecisionCard({ session, project, proposal, deciding, inFull }: P
   const lowers = proposal.lowered.length > 0;
   const [blocked] = proposal.blocked;
 
+  function approve({ detail: clicks }: MouseEvent) {
+    // Next session stood in this place, and the second half of a double click on it must approve nothing.
+    if (clicks > 1) return;
+    if (lowers) ask('lower');
+    else write.mutate({ decision: 'approve' });
+  }
+
   function submit(note: string) {
     const values = Object.fromEntries(proposal.lowered.map(({ entry, value }) => [entry.id, value]));
     if (asking === 'lower') write.mutate({ decision: 'approve', note, values });
@@ -71,7 +78,7 @@ export function DecisionCard({ session, project, proposal, deciding, inFull }: P
               leftSection={<Check size={18} aria-hidden />}
               disabled={blocked !== undefined}
               loading={write.isPending && !asking}
-              onClick={() => (lowers ? ask('lower') : write.mutate({ decision: 'approve' }))}
+              onClick={approve}
             >
               {t(lowers ? 'review.decide.lower.title' : 'review.decide.approve')}
             </Button>
