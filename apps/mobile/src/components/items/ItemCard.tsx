@@ -59,7 +59,7 @@ export function ItemCard({
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, marginTop: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.md },
-  description: { flex: 1 },
+  description: { flex: 1, minWidth: 0 },
   details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
   measure: { flexShrink: 1 },
 });
