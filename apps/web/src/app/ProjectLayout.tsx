@@ -45,7 +45,7 @@ function ProjectTabs({ project }: { project: Project }) {
       bdrs="xl"
       w="fit-content"
       maw="100%"
-      style={{ overflowX: 'auto', scrollbarWidth: 'none' }}
+      style={{ overflowX: 'auto', scrollbarWidth: 'thin' }}
     >
       {tabs.map(({ to, label }) => (
         <NavLink key={to} to={`/projects/${project.id}${to}`} end={to === ''} className="pill-link">
