@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { approvedPhotos } from '@/db/schema';
 import { listChapterTotals, listItems, listProperties, readProject } from '@/repositories/budgetRepository';
 import { listSessions, readWholeSession } from '@/repositories/sessionRepository';
 import { hundredths, sha256, workOf } from './witness';
@@ -96,6 +97,7 @@ async function checkPhone({ tools: { db }, user, disk }, project, stored, items)
   const paths = sessions.flatMap(({ entries }) =>
     entries.flatMap(({ photos }) => photos.map((photo) => photo.localPath)),
   );
+  paths.push(...(await db.select().from(approvedPhotos)).map((preview) => preview.localPath));
   assert.deepEqual(new Set(disk.keys()), new Set(paths.filter(Boolean)), "A phone's files and rows differ");
 
   const waiting = stored.flatMap(({ status, entries }) => (status === 'sent' ? entries : []));

@@ -99,6 +99,7 @@ export const EDITS = {
     const draftId = sessionId && (await unlessConflict(reopenSession(tools, sessionId)));
     assert.deepEqual(evidenceOn(phone), before, 'Returning to the draft changed the work');
     if (!draftId) return;
+    phone.reopened?.add(sessionId);
     await recordWork(world, phone, tools, await readWholeSession(tools.db, draftId));
     if (world.chance.happens(0.8)) await finish(phone, tools, draftId);
   },

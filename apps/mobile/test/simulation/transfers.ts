@@ -23,9 +23,15 @@ export const TRANSFERS = {
   async sendAll(world, phone, tools, life) {
     if (phone.sendingIn === life) return;
     phone.sendingIn = life;
+    const reopened = (phone.reopened = new Set());
     const outcomes = await sendMany(tools, unsentIds(phone, 'ready'));
     if (phone.sendingIn === life) phone.sendingIn = null;
-    for (const problem of outcomes.values()) if (problem) expectProblem(world, phone, life, problem);
+    for (const [id, problem] of outcomes) {
+      // Its user took it back while it was waiting for its turn.
+      const wasTakenBack =
+        problem?.code === 'not_ready' && (reopened.has(id) || !phone.witness.unsent.has(id));
+      if (problem && !wasTakenBack) expectProblem(world, phone, life, problem);
+    }
   },
 
   async refresh(world, phone, tools, life) {
