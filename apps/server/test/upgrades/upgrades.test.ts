@@ -30,7 +30,7 @@ const columnsOf = async (db) =>
     .sort();
 
 test.each(readdirSync(FIXTURES))(
-  'the database of release %s opens whole, and work goes on in it',
+  'a database of the format %s opens whole, and work goes on in it',
   async (fixture) => {
     const { storage, discard } = await emptyStorage();
     const [db, fresh] = [await connect(storage), await startServer()];
@@ -59,7 +59,7 @@ test.each(readdirSync(FIXTURES))(
   },
 );
 
-test.each(readdirSync(FIXTURES))('a backup made by release %s restores whole', async (fixture) => {
+test.each(readdirSync(FIXTURES))('a backup of the format %s restores whole', async (fixture) => {
   const { storage, discard } = await emptyStorage();
   const [db, server] = [await connect(storage), await startServer()];
   onTestFinished(() => Promise.all([db.destroy().then(discard), server.close()]));

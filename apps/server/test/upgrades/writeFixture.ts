@@ -1,8 +1,8 @@
-// At each release that adds a migration: npx tsx apps/server/test/upgrades/writeFixture.ts
-// It stores the same small story as that release holds it. A fixture is never edited afterwards.
+// After adding a migration: npx tsx apps/server/test/upgrades/writeFixture.ts
+// It stores the same small story as that format holds it. A fixture is never edited afterwards.
 import { sql } from 'kysely';
 import { writeFile } from 'node:fs/promises';
-import manifest from '../../../../package.json';
+import { MIGRATIONS } from '../../src/database/migrate';
 import { newAccount } from '../accounts/people';
 import { approve, reject, reverse, seedProject, send, THREE_ITEMS } from '../support/scenario';
 import { startServer } from '../support/testServer';
@@ -46,5 +46,8 @@ for (const { type, name, sql: definition } of schema) {
     statements.push(`INSERT INTO "${name}" VALUES (${Object.values(row).map(literal).join(', ')})`);
   }
 }
-await writeFile(new URL(`fixtures/${manifest.version}.sql`, import.meta.url), `${statements.join(';\n')};\n`);
+await writeFile(
+  new URL(`fixtures/${Object.keys(MIGRATIONS).at(-1)}.sql`, import.meta.url),
+  `${statements.join(';\n')};\n`,
+);
 await server.close();

@@ -16,7 +16,7 @@ const model = (id) => ({ projectId: 'p', id, name: id });
 
 async function openFirstRelease() {
   const connection = connectInNode();
-  await connection.exec(readFileSync(join(import.meta.dirname, 'release-1.0.0.sql'), 'utf8'));
+  await connection.exec(readFileSync(join(import.meta.dirname, 'version-1.sql'), 'utf8'));
   const db = await openDatabase(connection);
   const [project] = await listLocalProjects(db);
   return { db, project };

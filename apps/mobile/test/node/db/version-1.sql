@@ -1,4 +1,4 @@
--- A phone's database as release 1.0.0 left it. Never edit it: later releases must open it.
+-- A phone's database at version 1. Never edit it: later releases must open it.
 pragma foreign_keys = off;
 CREATE TABLE `entries` ( `id` text PRIMARY KEY NOT NULL, `session_id` text NOT NULL, `budget_item_id` text NOT NULL, `code` text NOT NULL, `chapter` text NOT NULL, `description` text NOT NULL, `mode` text NOT NULL, `unit` text, `quantity` real NOT NULL, `amount` integer NOT NULL, `value_before` real DEFAULT 0 NOT NULL, `value` real DEFAULT 0 NOT NULL, `typed_text` text, `note` text DEFAULT '' NOT NULL, `progress_after` real DEFAULT 0 NOT NULL, `executed_amount` integer DEFAULT 0 NOT NULL, `approved_value` real, `superseded` integer DEFAULT false NOT NULL, `recorded_at` text, `lat` real NOT NULL, `lng` real NOT NULL, `accuracy_m` real, FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade );
 CREATE UNIQUE INDEX `one_entry_an_item` ON `entries` (`session_id`,`budget_item_id`);
