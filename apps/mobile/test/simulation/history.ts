@@ -11,16 +11,18 @@ const WEIGHTS = {
   ...{ capture: 170, correct: 40, trim: 20, duplicate: 30 },
   ...{ sendAll: 260, refresh: 90, freePhotos: 10, removeDownload: 10, swipeAway: 10 },
   ...{ openSession: 25, review: 60, reverse: 25, editBudget: 50, lockOut: 10 },
-  ...{ tokenExpiry: 15, longAbsence: 5, restart: 7 },
+  ...{ tokenExpiry: 15, longAbsence: 5, restart: 7, release: 40 },
 };
 const STEPS = [8, 22];
 const SETTLING_ROUNDS = 4;
 
 const EVENTS = {
-  tokenExpiry: (server) => server.passHours(13),
+  tokenExpiry: ({ server }) => server.passHours(13),
   /** Long enough for refresh tokens to expire, and for the server to clear photos that wait for a session. */
-  longAbsence: (server) => (server.passHours(24 * 91), server.sweep()),
-  restart: (server) => server.restart(),
+  longAbsence: ({ server }) => (server.passHours(24 * 91), server.sweep()),
+  restart: ({ server }) => server.restart(),
+  /** Any one of the requests that the link is holding reaches the server. */
+  release: ({ held, chance }) => held.splice(chance.between(0, held.length - 1), 1)[0]?.(),
 };
 
 async function act(world, phone, action, isEdit) {
@@ -44,7 +46,7 @@ async function step(world, phones, { name = world.chance.weighted(WEIGHTS), phon
   const action = EDITS[name] ?? TRANSFERS[name];
   if (!action) {
     world.note(name);
-    return (office.actions[name] ?? EVENTS[name])(world.server);
+    return (office.actions[name] ?? EVENTS[name])(world);
   }
   const holdingWork = phones.filter((phone) => unsentIds(phone, 'ready').length > 0);
   const needsWork = ['sendAll', 'correct', 'trim'].includes(name) && holdingWork.length > 0;
@@ -70,6 +72,7 @@ async function settle(world) {
       await act(world, phone, TRANSFERS.sendAll, false);
     }
   }
+  while (world.held.length > 0) await EVENTS.release(world);
   for (const phone of world.phones) {
     do await act(world, phone, TRANSFERS.refresh, false);
     while (phone.signedOut);
@@ -83,11 +86,16 @@ export async function playHistory(server, seed) {
   let failure;
   let interleaving = false;
   const world: any = {
-    ...{ server, chance, phones: [], faultRate: 0 },
+    ...{ server, chance, phones: [], held: [], faultRate: 0 },
     note: (...event) => void log.push(event),
     // The app would take an error thrown inside a request for the link's, so it is kept here.
     fail: (error) => void (failure ??= error),
     arrived: (phone, { replyLost }) => void due.push(...followUps(chance, phone, replyLost)),
+    hold(phone, deliver, { isRecord }) {
+      world.held.push(deliver);
+      // The hard case: an edit overtakes the version that is held.
+      if (isRecord && chance.happens(0.6)) due.push({ name: 'correct', phone }, { name: 'sendAll', phone });
+    },
     async meanwhile(blockedPhone) {
       if (interleaving || world.faultRate === 0 || !chance.happens(0.12)) return;
       interleaving = true;

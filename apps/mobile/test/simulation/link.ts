@@ -3,9 +3,13 @@ import axios, { AxiosError } from 'axios';
 import { once } from 'node:events';
 import { request as httpRequest } from 'node:http';
 
-const FAULTS = { droppedRequest: 30, droppedReply: 45, cutUpload: 20, serverFailure: 10, killedWaiting: 15 };
+const FAULTS = {
+  ...{ droppedRequest: 20, heldRequest: 30, droppedReply: 45 },
+  ...{ cutUpload: 20, serverFailure: 10, killedWaiting: 15 },
+};
 const NO_LIMIT_MS = 3_600_000;
 const broken = () => new AxiosError('The link broke', 'ECONNRESET');
+const refusal = (error) => error.response ?? Promise.reject(error);
 
 /** Promises a whole photo, sends part of it and hangs up. */
 async function cutUpload({ server, chance }, { url, headers, data }) {
@@ -17,6 +21,15 @@ async function cutUpload({ server, chance }, { url, headers, data }) {
   upload.on('error', () => {});
   upload.write(data.subarray(0, chance.between(1, data.length - 1)), () => upload.socket.end());
   await once(upload, 'close').catch(() => {});
+}
+
+/** A proxy or a slow link hands the request over after the phone has given up on it. */
+async function deliverLate(world, phone, request) {
+  const reply = world.server.deliver({ ...request, signal: undefined });
+  const { status, data } = await reply.catch(refusal);
+  world.note('lateRequest', phone.name, request.method, request.url, status);
+  if (status >= 500) world.fail(new Error(`${request.url} gave ${data}`));
+  if (String(data).includes('later_send_stored')) world.note('overtakenSend');
 }
 
 /**
@@ -35,11 +48,12 @@ async function carry(world, phone, life, request) {
   if (fault === 'cutUpload' && !Buffer.isBuffer(request.data)) fault = 'droppedReply';
   if (fault) world.note(fault, phone.name, request.method, request.url);
   if (fault === 'cutUpload') await cutUpload(world, request);
-  if (fault === 'cutUpload' || fault === 'droppedRequest') throw broken();
+  if (fault === 'heldRequest') world.hold(phone, () => deliverLate(world, phone, request), { isRecord });
+  if (['cutUpload', 'droppedRequest', 'heldRequest'].includes(fault)) throw broken();
 
   if (fault === 'serverFailure') server.failQuery(chance.between(1, 12));
   const reply = server.deliver(request);
-  const { status, data } = await reply.catch((error) => error.response ?? Promise.reject(error));
+  const { status, data } = await reply.catch(refusal);
   server.failQuery(0);
   if (status >= 500 && fault !== 'serverFailure') world.fail(new Error(`${request.url} gave ${data}`));
   if (status === 401) world.note('refusedToken', phone.name);

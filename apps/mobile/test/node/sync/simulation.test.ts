@@ -3,7 +3,7 @@ import { simulate } from '../../simulation/simulate';
 
 const MUST_HAPPEN = [
   ...['kill', 'droppedRequest', 'droppedReply', 'cutUpload', 'serverFailure', 'refusedToken', 'restart'],
-  ...['approval', 'rejection', 'reversal', 'budgetEdit', 'editAfterReview', 'storedPhoto'],
+  ...['approval', 'rejection', 'reversal', 'budgetEdit', 'editAfterReview', 'overtakenSend', 'storedPhoto'],
 ];
 
 test('in 80 random histories nothing is lost or doubled, and everyone ends up agreeing', async () => {
