@@ -52,10 +52,13 @@ async function carry(world, phone, life, request) {
   if (['cutUpload', 'droppedRequest', 'heldRequest'].includes(fault)) throw broken();
 
   if (fault === 'serverFailure') server.failQuery(chance.between(1, 12));
+  const failedBefore = server.failedQueries();
   const reply = server.deliver(request);
   const { status, data } = await reply.catch(refusal);
   server.failQuery(0);
-  if (status >= 500 && fault !== 'serverFailure') world.fail(new Error(`${request.url} gave ${data}`));
+  // Previews travel together, so the query that fails may be another request's.
+  const isExcused = server.failedQueries() > failedBefore;
+  if (status >= 500 && !isExcused) world.fail(new Error(`${request.url} gave ${data}`));
   if (status === 401) world.note('refusedToken', phone.name);
 
   if (fault === 'killedWaiting') life.end();

@@ -14,13 +14,14 @@ const overHttp = axios.getAdapter('http');
 export async function startSimulatedServer() {
   const { storage, discard } = await emptyStorage();
   let clock = Date.now();
-  let queriesToFailure = 0;
+  let [queriesToFailure, failedQueries] = [0, 0];
   let services, app, origin;
 
   const failOnCue = {
     transformQuery({ node }) {
-      if (--queriesToFailure === 0) throw new Error('The database went away');
-      return node;
+      if (--queriesToFailure !== 0) return node;
+      failedQueries++;
+      throw new Error('The database went away');
     },
     transformResult: async ({ result }) => result,
   };
@@ -72,6 +73,7 @@ export async function startSimulatedServer() {
     sweep: () => sweep(services),
     /** Fails the query that is this far ahead. 0 calls it off. */
     failQuery: (count) => void (queriesToFailure = count),
+    failedQueries: () => failedQueries,
     restart: () => stop().then(start),
     close: () => stop().then(discard),
   };

@@ -6,9 +6,9 @@ const MUST_HAPPEN = [
   ...['approval', 'rejection', 'reversal', 'budgetEdit', 'editAfterReview', 'overtakenSend', 'storedPhoto'],
 ];
 
-test('in 80 random histories nothing is lost or doubled, and everyone ends up agreeing', async () => {
+test('in 120 random histories nothing is lost or doubled, and everyone ends up agreeing', async () => {
   let seen;
-  for await (const { seed, failure, events } of simulate(80, 1)) {
+  for await (const { seed, failure, events } of simulate(120, 1)) {
     if (failure) throw new Error(`Replay it with: npm run simulate -- 1 ${seed}`, { cause: failure });
     seen = events;
   }
