@@ -1,5 +1,5 @@
 import { currencyDecimals } from '@progress/domain';
-import type { Cell, CellStyle, CellValue, ColumnDef, WriteSheet } from 'hucre';
+import type { Cell, CellStyle, CellValue, ColumnDef, NamedRange, WriteSheet } from 'hucre';
 import { writeXlsx } from 'hucre/xlsx';
 
 export interface Column extends Pick<ColumnDef, 'width' | 'numFmt' | 'style'> {
@@ -16,7 +16,10 @@ export interface Table {
   boldRows?: number[];
 }
 
-export const WRAPPED: CellStyle = { alignment: { wrapText: true } };
+const TWO_LINES_PT = 32;
+
+// From the top, so that a program that does not fit rows to their text shows how the text begins.
+export const WRAPPED: CellStyle = { alignment: { wrapText: true, vertical: 'top' } };
 const BOLD: CellStyle = { font: { bold: true, name: 'Calibri', size: 11 } };
 const TITLE: CellStyle = { font: { ...BOLD.font, size: 14 } };
 const COLUMN_TITLE: CellStyle = {
@@ -24,6 +27,12 @@ const COLUMN_TITLE: CellStyle = {
   fill: { type: 'pattern', pattern: 'solid', fgColor: { rgb: 'E8EAF6' } },
   alignment: { wrapText: true, vertical: 'center' },
 };
+// Figures sit at the right of their cells, where a title at the left would seem to name the column before.
+const FIGURE_TITLE: CellStyle = {
+  ...COLUMN_TITLE,
+  alignment: { ...COLUMN_TITLE.alignment, horizontal: 'right' },
+};
+const isFigure = (value: unknown) => typeof value === 'number' || value instanceof Date;
 
 /** Amounts go into cells as numbers in major units. A unit price may have more decimals than its currency. */
 export function moneyCells(currency: string) {
@@ -47,14 +56,26 @@ function keepAsText(rows: CellValue[][], cells: Map<string, Partial<Cell>>): voi
   );
 }
 
-function toSheet({ name, heading, columns, rows, boldRows = [] }: Table): WriteSheet {
+/** Counted from 1. A blank row parts it from the heading. */
+const titleRowOf = ({ heading }: Table): number => heading.length + 2;
+
+/** The library's own `printTitlesRow` leaves the sheet's name unquoted, which Excel takes for a damaged file. */
+function titlesOnEveryPage(table: Table): NamedRange {
+  const row = titleRowOf(table);
+  const range = `'${table.name.replaceAll("'", "''")}'!$${row}:$${row}`;
+  return { name: '_xlnm.Print_Titles', scope: table.name, range };
+}
+
+function toSheet(table: Table): WriteSheet {
+  const { name, heading, columns, rows, boldRows = [] } = table;
   const above = [...heading.map((line) => [line]), []];
-  const firstRow = above.length + 1;
+  const firstRow = titleRowOf(table);
   const cells = new Map<string, Partial<Cell>>(
     heading.map((_, row) => [`${row},0`, { style: row === 0 ? TITLE : {} }]),
   );
   columns.forEach(({ numFmt }, column) => {
-    cells.set(`${above.length},${column}`, { style: COLUMN_TITLE });
+    const holdsFigures = rows.some((values) => isFigure(values[column]));
+    cells.set(`${above.length},${column}`, { style: holdsFigures ? FIGURE_TITLE : COLUMN_TITLE });
     for (const row of boldRows) cells.set(`${firstRow + row},${column}`, { style: { ...BOLD, numFmt } });
   });
   const allRows = [...above, columns.map(({ title }) => title), ...rows];
@@ -68,18 +89,19 @@ function toSheet({ name, heading, columns, rows, boldRows = [] }: Table): WriteS
     })),
     rows: allRows,
     cells,
+    rowDefs: new Map([[above.length, { height: TWO_LINES_PT }]]),
     freezePane: { rows: firstRow },
     pageSetup: {
       orientation: 'landscape',
       fitToPage: true,
       fitToWidth: 1,
       fitToHeight: 0,
-      printTitlesRow: `$${firstRow}:$${firstRow}`,
     },
   };
 }
 
 /** Every string is stored as text, so none can act as a formula. */
 export async function toWorkbook(tables: Table[]): Promise<Buffer> {
-  return Buffer.from(await writeXlsx({ sheets: tables.map(toSheet) }));
+  const namedRanges = tables.map(titlesOnEveryPage);
+  return Buffer.from(await writeXlsx({ sheets: tables.map(toSheet), namedRanges }));
 }

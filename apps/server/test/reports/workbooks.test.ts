@@ -1,5 +1,6 @@
 import { read, utils } from '@e965/xlsx';
 import { REPORT_LIMITS } from '@progress/api';
+import { readXlsx } from 'hucre/xlsx';
 import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { units, sharedOffice } from '../support/budgetFixtures';
@@ -16,7 +17,7 @@ async function download(site, path, params = {}) {
   const sheets = Object.values(Sheets);
   const rowsOf = (sheet) =>
     utils.sheet_to_json<unknown[]>(sheet, { header: 1, blankrows: false, defval: null });
-  return { headers, names: Object.keys(Sheets), sheets, rows: rowsOf(sheets[0]) };
+  return { data, headers, names: Object.keys(Sheets), sheets, rows: rowsOf(sheets[0]) };
 }
 const filled = (row) => row.filter((cell) => cell !== null);
 
@@ -42,6 +43,26 @@ test('the report is a table of real numbers, with chapter subtotals and a total'
     ['Total', 3_000.03, 0, 1_050.01, 1_050.01, 1_950.02],
   ]);
   expect(sheets[0].J12).toMatchObject({ t: 'n', w: '3,000.03' });
+});
+
+test.each(['report', 'trail'])("in the %s, a column's title stands over its figures", async (path) => {
+  const site = await office.open({ items: [units(20, 5_000)] });
+  await site.approved([[site.items[0], 5]]);
+  const { data } = await download(site, path, { format: 'xlsx' });
+  const [{ cells }] = (await readXlsx(data, { readStyles: true })).sheets;
+  const sideOf = (title) =>
+    [...cells.values()].find(({ value }) => String(value).startsWith(title)).style.alignment.horizontal ??
+    'left';
+  expect(['Description', 'Quantity', 'Amount'].map(sideOf)).toEqual(['left', 'right', 'right']);
+});
+
+test("the titles repeat on each printed page, under a sheet's name that Excel can read", async () => {
+  const site = await office.open({ items: [units(20, 5_000)] });
+  const { data, sheets } = await download(site, 'report', { format: 'xlsx' });
+  expect(read(data).Workbook.Names).toMatchObject([
+    { Name: '_xlnm.Print_Titles', Sheet: 0, Ref: "'Period report'!$5:$5" },
+  ]);
+  expect(sheets[0].A5.v).toBe('Code');
 });
 
 test('in Spanish it names its selection, and pesos have no decimals', async () => {
