@@ -48,7 +48,7 @@ test('F17 a refused sign-in keeps the work from another user, and for its owner 
   await expect(shown(page, 'No projects downloaded yet')).toBeVisible();
   await button(page, 'Settings').click();
   await page.getByRole('button', { name: 'Sign out' }).click();
-  await button(page, 'Sign out').last().click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
 
   await signIn(page, { ...user, password: 'changed at the office' });
   await button(page, 'Send all').click();

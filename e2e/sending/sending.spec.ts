@@ -106,7 +106,7 @@ test('a Ready session can go back to Draft, and is discarded only after a confir
   await button(page, 'Cancel').click();
   await expect(shown(page, /^\+6\sm3$/)).toBeVisible();
   await button(page, 'Discard').click();
-  await button(page, 'Discard').last().click();
+  await button(page.getByRole('dialog'), 'Discard').click();
 
   await backToMyProjects(page);
   await expect(shown(page, 'Working offline')).toBeVisible();

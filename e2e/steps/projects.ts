@@ -49,6 +49,11 @@ export async function refresh(page) {
 /** From Project detail: the session whose card reads `name`, such as its status or its lot. */
 export async function openSession(page, name) {
   await page.getByRole('tab', { name: 'Sessions' }).click();
-  await page.getByRole('button', { name }).last().click();
+  // A filter of the same name shows before the cards do, but only a card tells a time.
+  await page
+    .getByRole('button', { name })
+    .filter({ hasText: /\d:\d\d/ })
+    .last()
+    .click();
   await expect(page.getByText('Captured', { exact: true })).toBeVisible();
 }
