@@ -56,20 +56,19 @@ function keepAsText(rows: CellValue[][], cells: Map<string, Partial<Cell>>): voi
   );
 }
 
-/** Counted from 1. A blank row parts it from the heading. */
-const titleRowOf = ({ heading }: Table): number => heading.length + 2;
+const rowsAboveTitles = ({ heading }: Table): CellValue[][] => [...heading.map((line) => [line]), []];
 
-/** The library's own `printTitlesRow` leaves the sheet's name unquoted, which Excel takes for a damaged file. */
+/** The library's own `printTitlesRow` leaves the sheet's name unquoted, which is no valid range if it has a space. */
 function titlesOnEveryPage(table: Table): NamedRange {
-  const row = titleRowOf(table);
+  const row = rowsAboveTitles(table).length + 1;
   const range = `'${table.name.replaceAll("'", "''")}'!$${row}:$${row}`;
   return { name: '_xlnm.Print_Titles', scope: table.name, range };
 }
 
 function toSheet(table: Table): WriteSheet {
   const { name, heading, columns, rows, boldRows = [] } = table;
-  const above = [...heading.map((line) => [line]), []];
-  const firstRow = titleRowOf(table);
+  const above = rowsAboveTitles(table);
+  const firstRow = above.length + 1;
   const cells = new Map<string, Partial<Cell>>(
     heading.map((_, row) => [`${row},0`, { style: row === 0 ? TITLE : {} }]),
   );
